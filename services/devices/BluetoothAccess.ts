@@ -1,0 +1,9 @@
+/** The system prompts that Bluetooth needs. */
+export interface BluetoothAccess {
+  hasPermission(): Promise<boolean>;
+  /** Shows the system prompt if the permission is missing, and resolves to whether it is granted. */
+  requestPermission(): Promise<boolean>;
+  requestEnableAdapter(): Promise<void>;
+  openAppSettings(): Promise<void>;
+  openLocationSettings(): Promise<void>;
+}

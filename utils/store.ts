@@ -1,0 +1,4 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+/** A zustand store without `setState`. Components read it with `useStore(store, selector)`. */
+export type ReadableStore<State> = Omit<StoreApi<State>, 'setState'>;
