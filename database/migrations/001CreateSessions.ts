@@ -1,0 +1,1 @@
+export const CREATE_SESSIONS_SQL = `SELECT 1;`;

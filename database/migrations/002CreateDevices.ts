@@ -1,0 +1,1 @@
+export const CREATE_DEVICES_SQL = `SELECT 1;`;

@@ -1,0 +1,1 @@
+export const CREATE_BASELINES_SQL = `SELECT 1;`;

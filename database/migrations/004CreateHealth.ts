@@ -1,0 +1,1 @@
+export const CREATE_HEALTH_SQL = `SELECT 1;`;

@@ -1,0 +1,1 @@
+export const CREATE_PROGRAMS_SQL = `SELECT 1;`;

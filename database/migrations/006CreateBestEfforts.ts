@@ -1,0 +1,1 @@
+export const CREATE_BEST_EFFORTS_SQL = `SELECT 1;`;
