@@ -64,7 +64,11 @@ export interface Session {
   /** Active seconds, which equals the sample count. */
   durationS: number;
   distanceM: number;
+  /** True when `distanceM` is integrated from speed. Absent for an imported session. */
+  isDistanceEstimated?: boolean;
   kcal: number;
+  /** True when `kcal` is calculated from power or MET. Absent for an imported session. */
+  isKcalEstimated?: boolean;
   avgSpeedKmh?: number;
   avgPowerW?: number;
   avgCadence?: number;
@@ -80,3 +84,20 @@ export interface Session {
   hcSyncState: HealthSyncState;
   hcRecordId?: string;
 }
+
+/** Multiplies `field` by `factor`, up to `maxValue`, in the first `sampleCount` samples. */
+export interface SampleCorrection {
+  field: 'speedKmh' | 'distanceM' | 'kcal';
+  factor: number;
+  maxValue?: number;
+  sampleCount: number;
+}
+
+/** A point without `value` is a gap, at which the line breaks. */
+export interface SeriesPoint {
+  t: number;
+  value?: number;
+}
+
+/** A metric that no sample has is left out. */
+export type ChartSeries = Partial<Record<InstantMetric, SeriesPoint[]>>;

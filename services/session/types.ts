@@ -17,6 +17,8 @@ export interface LiveSession {
   pauseReason?: PauseReason;
   /** The current values, after the hold, standstill and strap precedence rules. */
   metrics: MetricValues;
+  /** True when `metrics.hr` is the strap's value. */
+  isHrFromStrap: boolean;
   /** Every metric that has had a value in this session. The array is replaced only on a change. */
   reportedMetrics: readonly InstantMetric[];
   /** The last 120 samples, oldest first. */
@@ -60,7 +62,10 @@ export interface SessionRecorder {
   startSession(options: StartSessionOptions): void;
   pauseSession(reason: Exclude<PauseReason, 'standstill'>): void;
   resumeSession(): void;
-  /** Saves the session and disconnects the machine. Resolves to `undefined` without a sample. */
+  /**
+   * Saves the session and disconnects the machine. Resolves to `undefined` without a sample.
+   * Rejects when the write fails. `live` then remains, in state `ended`, until a retry succeeds.
+   */
   endSession(): Promise<Session | undefined>;
   discardSession(): Promise<void>;
   setMode(mode: TrackingMode): void;
@@ -68,7 +73,7 @@ export interface SessionRecorder {
   setAutoPauseSuspended(isSuspended: boolean): void;
   /** Closes a session that a process death left open, and publishes its notice. */
   recoverUnfinishedSession(): Promise<void>;
-  /** Reopens the session of the current notice and reconnects its machine. */
+  /** Reopens the notice's session and reconnects its machine. Rejects after the deadline. */
   continueSession(): Promise<void>;
   dismissNotice(): void;
   dispose(): Promise<void>;

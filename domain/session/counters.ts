@@ -1,0 +1,69 @@
+import type { MachineKind, MachineReading } from '../machine';
+
+const COUNTER_NAMES = [
+  'distanceM',
+  'kcal',
+  'strokeCount',
+  'strideCount',
+  'stepCount',
+  'floorCount',
+] as const;
+type CounterName = (typeof COUNTER_NAMES)[number];
+
+/** A smaller difference is the rounding error of a unit conversion. */
+const MIN_CHANGE = 0.001;
+
+export interface Counters {
+  /** The console's last values. */
+  latest: Partial<Record<CounterName, { value: number; changedAtMs: number }>>;
+  /** The sum of each counter's increases. It is absent until the first increase. */
+  totals: Partial<Record<CounterName, number>>;
+}
+
+/** A first value, a decrease and an impossible increase add nothing and become the new baseline. */
+export function updateCounters(
+  counters: Counters,
+  reading: MachineReading,
+  machineKind: MachineKind,
+  timeMs: number,
+): Counters {
+  const latest = { ...counters.latest };
+  const totals = { ...counters.totals };
+  for (const name of COUNTER_NAMES) {
+    const value = reading[name];
+    const previous = latest[name];
+    if (value === undefined) continue;
+    if (previous !== undefined && Math.abs(value - previous.value) < MIN_CHANGE) continue;
+    latest[name] = { value, changedAtMs: timeMs };
+    if (previous === undefined) continue;
+
+    const increase = value - previous.value;
+    const elapsedS = (timeMs - previous.changedAtMs) / 1000;
+    if (increase > 0 && increase <= getMaxIncrease(name, machineKind, elapsedS)) {
+      totals[name] = (totals[name] ?? 0) + increase;
+    }
+  }
+  return { latest, totals };
+}
+
+export function scaleDistanceCounter({ latest, totals }: Counters, factor: number): Counters {
+  const baseline = latest.distanceM;
+  return {
+    latest: { ...latest, distanceM: baseline && { ...baseline, value: baseline.value * factor } },
+    totals: { ...totals, distanceM: totals.distanceM && totals.distanceM * factor },
+  };
+}
+
+/** The constant term allows for consoles that count in coarse steps, such as 0.1 miles. */
+function getMaxIncrease(name: CounterName, machineKind: MachineKind, elapsedS: number): number {
+  switch (name) {
+    case 'distanceM': {
+      const maxSpeedKmh = machineKind === 'bike' ? 120 : 30;
+      return 200 + (maxSpeedKmh * elapsedS) / 3.6;
+    }
+    case 'kcal':
+      return 5 + elapsedS;
+    default:
+      return 10 + 6 * elapsedS;
+  }
+}
