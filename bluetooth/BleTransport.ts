@@ -44,6 +44,7 @@ export interface BleConnection {
 export interface BleTransport {
   /** True on iOS, where the system keeps a connection attempt pending while timers are stopped. */
   readonly supportsPendingConnection: boolean;
+  /** Never rejects. */
   getAdapterState(): Promise<AdapterState>;
   subscribeToAdapterState(listener: (state: AdapterState) => void): Unsubscribe;
   /** Scans without a service filter until the returned function is called. */
@@ -54,6 +55,11 @@ export interface BleTransport {
   /**
    * Connects, requests a larger MTU and discovers services. The attempt has no timeout of its own
    * and can stay pending while the device is out of range. Aborting `signal` cancels and rejects it.
+   * `onRadioConnected` is called when the device has answered, before the discovery.
    */
-  connectDevice(deviceId: string, signal: AbortSignal): Promise<BleConnection>;
+  connectDevice(
+    deviceId: string,
+    signal: AbortSignal,
+    onRadioConnected?: () => void,
+  ): Promise<BleConnection>;
 }

@@ -1,3 +1,4 @@
+import type { DeviceProtocol } from '../domain/device';
 import type {
   CommandResult,
   MachineCapabilities,
@@ -10,6 +11,7 @@ import type { Unsubscribe } from '../utils/Emitter';
 
 /** One connection to a machine. Each protocol has one implementation. */
 export interface MachineLink {
+  readonly protocol: DeviceProtocol;
   readonly machineKind: MachineKind;
   readonly capabilities: MachineCapabilities;
   subscribeToReadings(listener: (reading: MachineReading) => void): Unsubscribe;

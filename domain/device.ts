@@ -1,4 +1,5 @@
-import type { MachineKind } from './machine';
+import { KM_PER_MILE } from '../utils/units';
+import type { MachineEvent, MachineKind, MachineReading } from './machine';
 
 export type DeviceKind = MachineKind | 'hrStrap';
 
@@ -17,6 +18,7 @@ export type CalibrationState = 'uncalibrated' | 'calibrated' | 'revoked';
 
 /** What the user or the calibration can change about a remembered device. */
 export interface DeviceSettings {
+  /** Empty for a device that advertises no name. */
   name: string;
   kind: DeviceKind;
   /** True when the user chose `kind`, which then overrides detection. */
@@ -35,7 +37,40 @@ export interface DeviceSettings {
 export interface Device extends DeviceSettings {
   /** A MAC address on Android, a per-phone UUID on iOS. */
   id: string;
+  /** The name at the first connection. Unlike `name`, the user cannot change it. */
+  advertisedName?: string;
   protocol: DeviceProtocol;
   supportsControl: boolean;
   lastConnectedAtMs: number;
+}
+
+export const DEFAULT_DEVICE_SETTINGS: Omit<DeviceSettings, 'name' | 'kind'> = {
+  isKindConfirmed: false,
+  resistanceFormat: 'int16Tenths',
+  commandSpeedUnit: 'kmh',
+  dataSpeedUnit: 'kmh',
+  isDataSpeedUnitConfirmed: false,
+  calibrationState: 'uncalibrated',
+  doesInclineChangeSpeed: false,
+};
+
+export function getMachineKind(kind: DeviceKind | undefined): MachineKind | undefined {
+  return kind === 'hrStrap' ? undefined : kind;
+}
+
+/**
+ * The unit of the distance counter is unknown on a machine that reports mph. It is left out, so
+ * that the session integrates the converted speed.
+ */
+export function convertReadingToKmh(reading: MachineReading, unit: SpeedUnit): MachineReading {
+  if (unit === 'kmh') return reading;
+  const convertedReading = { ...reading };
+  delete convertedReading.distanceM;
+  if (reading.speedKmh !== undefined) convertedReading.speedKmh = reading.speedKmh * KM_PER_MILE;
+  return convertedReading;
+}
+
+export function convertEventToKmh(event: MachineEvent, unit: SpeedUnit): MachineEvent {
+  const isSpeedTarget = event.type === 'targetChanged' && event.setting === 'speedKmh';
+  return unit === 'mph' && isSpeedTarget ? { ...event, value: event.value * KM_PER_MILE } : event;
 }

@@ -46,6 +46,12 @@ export interface MachineCapabilities {
   ranges: Partial<Record<MachineSetting, ValueRange>>;
 }
 
+export const READ_ONLY_CAPABILITIES: MachineCapabilities = {
+  supportsControl: false,
+  controllableSettings: [],
+  ranges: {},
+};
+
 export type MachineCommand =
   | { type: 'start' }
   | { type: 'stop' }

@@ -80,12 +80,15 @@ export type ConnectionEvent = MachineEvent | { type: 'reconnected' };
 /** Owns the links to one machine and one strap. Its subscriptions stay valid across reconnects. */
 export interface ConnectionManager {
   readonly store: ReadableStore<ConnectionState>;
-  /** Readings in true km/h and m: the device's `dataSpeedUnit` is already applied. */
+  /** Readings in true km/h. Those of a device whose `dataSpeedUnit` is mph have no `distanceM`. */
   readonly machineReadings: Subscribable<MachineReading>;
   readonly machineEvents: Subscribable<ConnectionEvent>;
   /** `undefined` when the strap reports no valid value or its link is lost. */
   readonly strapHeartRates: Subscribable<number | undefined>;
-  /** Replaces the connected machine or strap, and remembers the device. Never rejects. */
+  /**
+   * Replaces the connected machine or strap, and remembers the device. Never rejects. Another
+   * machine fails while `keepMachineConnected` is in force.
+   */
   connectDevice(device: DiscoveredDevice, machineKind?: MachineKind): Promise<ConnectResult>;
   /**
    * Reconnects to the remembered machine whenever its link is down, until `disconnectMachine`.

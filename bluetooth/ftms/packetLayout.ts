@@ -1,0 +1,97 @@
+// Revisions of the standard disagree on three fields. A packet's length shows which one it follows.
+import type { MachineKind } from '../../domain/machine';
+import { type IntegerType, isBitSet, readInteger, UINT8, UINT16, UINT24 } from '../bytes';
+import { DATA_FIELDS, type DataField } from './dataFields';
+
+interface LayoutVariant {
+  fields: readonly DataField[];
+  isCandidate: (flags: number, bytes: Uint8Array) => boolean;
+}
+
+const MORE_DATA_MASK = 1;
+/** A notification's capacity at the default MTU. Some machines truncate longer records to it. */
+const DEFAULT_PAYLOAD_BYTE_COUNT = 20;
+
+export function getFlagsType(machineKind: MachineKind): IntegerType {
+  return machineKind === 'elliptical' ? UINT24 : UINT16;
+}
+
+/** Inverts bit 0 (More Data), so that every set bit of the result announces its fields. */
+export function readPresenceFlags(machineKind: MachineKind, bytes: Uint8Array): number {
+  const flags = readInteger(bytes, 0, getFlagsType(machineKind));
+  return flags === undefined ? 0 : flags ^ MORE_DATA_MASK;
+}
+
+function countBytes(machineKind: MachineKind, fields: readonly DataField[], flags: number): number {
+  let byteCount = getFlagsType(machineKind).byteCount;
+  for (const { flagMask, type } of fields) {
+    if (flags & flagMask) byteCount += type.byteCount;
+  }
+  return byteCount;
+}
+
+function replaceFields(
+  machineKind: MachineKind,
+  flagMask: number,
+  changes: Partial<DataField>,
+): DataField[] {
+  return DATA_FIELDS[machineKind].map((field) =>
+    field.flagMask & flagMask ? { ...field, ...changes } : field,
+  );
+}
+
+/** The GATT Specification Supplement defines Resistance Level as uint8 whole levels. */
+function defineUint8Resistance(machineKind: MachineKind, flagBit: number): LayoutVariant {
+  const flagMask = 1 << flagBit;
+  return {
+    fields: replaceFields(machineKind, flagMask, { type: UINT8, divisor: 1 }),
+    isCandidate(flags, bytes) {
+      if (!isBitSet(flags, flagBit)) return false;
+      if (bytes.length !== DEFAULT_PAYLOAD_BYTE_COUNT) return true;
+      // A truncated 21-byte record has this length too, and its int16 level has a high byte of 0.
+      const offset = countBytes(machineKind, DATA_FIELDS[machineKind], flags & (flagMask - 1));
+      return bytes[offset + 1] !== 0;
+    },
+  };
+}
+
+/** The GATT Specification Supplement defines both treadmill paces as uint16. */
+const UINT16_PACE: LayoutVariant = {
+  fields: replaceFields('treadmill', (1 << 5) | (1 << 6), { type: UINT16 }),
+  isCandidate: (flags) => isBitSet(flags, 5) || isBitSet(flags, 6),
+};
+
+/** Version 1.0 inverts bit 2, so Life Fitness bikes send both cadences with only bit 3 set. */
+const INVERTED_CADENCE_FLAG: LayoutVariant = {
+  fields: replaceFields('bike', 1 << 2, { flagMask: 1 << 3 }),
+  isCandidate: (flags) => !isBitSet(flags, 2) && isBitSet(flags, 3),
+};
+
+const LAYOUT_VARIANTS: Record<MachineKind, readonly LayoutVariant[]> = {
+  treadmill: [UINT16_PACE],
+  bike: [INVERTED_CADENCE_FLAG, defineUint8Resistance('bike', 5)],
+  rower: [defineUint8Resistance('rower', 7)],
+  elliptical: [defineUint8Resistance('elliptical', 7)],
+  stepClimber: [],
+  stairClimber: [],
+};
+
+/** Returns the standard fields, unless a variant fits the packet's length exactly. */
+export function selectFields(
+  machineKind: MachineKind,
+  flags: number,
+  bytes: Uint8Array,
+): readonly DataField[] {
+  for (const { fields, isCandidate } of LAYOUT_VARIANTS[machineKind]) {
+    if (isCandidate(flags, bytes) && countBytes(machineKind, fields, flags) === bytes.length) {
+      return fields;
+    }
+  }
+  return DATA_FIELDS[machineKind];
+}
+
+/** The bytes that the flags announce beyond the packet's end. Negative for trailing bytes. */
+export function countMissingBytes(machineKind: MachineKind, bytes: Uint8Array): number {
+  const flags = readPresenceFlags(machineKind, bytes);
+  return countBytes(machineKind, selectFields(machineKind, flags, bytes), flags) - bytes.length;
+}
