@@ -30,6 +30,8 @@ export class PacketLogPlayer {
   readonly machine?: SimulatedDevice;
   /** Absent if the log has no `2a37` packet. */
   readonly strap?: SimulatedDevice;
+  /** What the app knew about the device, if the log comes from Share diagnostics. */
+  readonly loggedDevice: LoggedPacket['device'];
   /** The time from the first notification to the last. */
   readonly durationMs: number;
   private readonly notifications: readonly LoggedPacket[];
@@ -39,10 +41,12 @@ export class PacketLogPlayer {
     packets: readonly LoggedPacket[],
     addDevice: (options: DeviceOptions) => SimulatedDevice,
   ) {
+    this.loggedDevice = packets.find((packet) => packet.device)?.device;
+    const machineName = this.loggedDevice?.namePrefix ?? 'Recorded machine';
     const isMcf = packets.some((packet) => packet.characteristicUuid === UART_NOTIFY_UUID);
     const machineOptions = isMcf
       ? MCF_DEVICE
-      : describeLoggedDevice('Recorded machine', MACHINE_SERVICES, packets);
+      : describeLoggedDevice(machineName, MACHINE_SERVICES, packets);
     const strapOptions = describeLoggedDevice('Recorded strap', STRAP_SERVICES, packets);
     this.machine = machineOptions && addDevice(machineOptions);
     this.strap = strapOptions && addDevice(strapOptions);

@@ -1,27 +1,37 @@
 import * as z from 'zod';
 
-import type { Uuid } from '../../bluetooth/BleTransport';
+import { MACHINE_KINDS } from '../../domain/machine';
 import { parseJson } from '../../utils/parseJson';
 
 const MAX_OFFSET_MS = 48 * 60 * 60 * 1000;
 
-const lineSchema = z.object({
-  offsetMs: z.number().min(0).max(MAX_OFFSET_MS),
-  characteristicUuid: z
-    .string()
-    .toLowerCase()
-    .regex(/^([\da-f]{4}|[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12})$/, 'expected a UUID')
-    .transform((uuid) => uuid.replace(/^0000(.{4})-0000-1000-8000-00805f9b34fb$/, '$1')),
-  payloadHex: z.string().regex(/^([\da-f]{2})*$/i, 'expected pairs of hexadecimal digits'),
-  operation: z.enum(['notification', 'read', 'write']).default('notification'),
-});
+const lineSchema = z
+  .object({
+    offsetMs: z.number().min(0).max(MAX_OFFSET_MS),
+    // It is empty in a `disconnect` line.
+    characteristicUuid: z
+      .string()
+      .toLowerCase()
+      .regex(/^([\da-f]{4}|[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12})?$/, 'expected a UUID')
+      .transform((uuid) => uuid.replace(/^0000(.{4})-0000-1000-8000-00805f9b34fb$/, '$1')),
+    payloadHex: z.string().regex(/^([\da-f]{2})*$/i, 'expected pairs of hexadecimal digits'),
+    operation: z
+      .enum(['notification', 'discover', 'read', 'write', 'disconnect'])
+      .default('notification'),
+    device: z
+      .object({
+        namePrefix: z.string().optional(),
+        kind: z.enum([...MACHINE_KINDS, 'hrStrap']),
+        dataSpeedUnit: z.enum(['kmh', 'mph']),
+      })
+      .optional(),
+  })
+  .transform(({ payloadHex, ...line }) => ({
+    ...line,
+    bytes: Uint8Array.from(payloadHex.match(/../g) ?? [], (pair) => parseInt(pair, 16)),
+  }));
 
-export interface LoggedPacket {
-  offsetMs: number;
-  characteristicUuid: Uuid;
-  operation: 'notification' | 'read' | 'write';
-  bytes: Uint8Array;
-}
+export type LoggedPacket = z.output<typeof lineSchema>;
 
 /** Parses JSON Lines into packets in time order. Blank lines and unknown keys are ignored. */
 export function parsePacketLog(text: string): LoggedPacket[] {
@@ -37,11 +47,7 @@ function parseLine(line: string, lineNumber: number): LoggedPacket {
   const json = parseJson(line);
   if (json === undefined) throw new Error(`packet log line ${lineNumber}: invalid JSON`);
   const result = lineSchema.safeParse(json);
-  if (!result.success) {
-    const issues = result.error.issues.map(({ path, message }) => [...path, message].join(': '));
-    throw new Error(`packet log line ${lineNumber}: ${issues.join('; ')}`);
-  }
-  const { payloadHex, ...packet } = result.data;
-  const bytes = Uint8Array.from(payloadHex.match(/../g) ?? [], (pair) => parseInt(pair, 16));
-  return { ...packet, bytes };
+  if (result.success) return result.data;
+  const issues = result.error.issues.map(({ path, message }) => [...path, message].join(': '));
+  throw new Error(`packet log line ${lineNumber}: ${issues.join('; ')}`);
 }
