@@ -12,6 +12,8 @@ export interface NumberFieldRule {
   /** Stored units per typed unit. The default is 1. */
   factor?: number;
   isInteger?: boolean;
+  /** The default is `parseDecimal`. */
+  parseText?: (text: string) => number | undefined;
   /** Shown beside the field for any invalid text. */
   message: string;
 }
@@ -22,11 +24,12 @@ export function createNumberField({
   max,
   factor = 1,
   isInteger = false,
+  parseText = parseDecimal,
   message,
 }: NumberFieldRule): z.ZodType<number, string> {
   return z
     .string()
-    .transform((text) => (parseDecimal(text) ?? Number.NaN) * factor)
+    .transform((text) => (parseText(text) ?? Number.NaN) * factor)
     .refine(
       (value) => value >= min && value <= max && (!isInteger || Number.isInteger(value)),
       message,

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A `TextField` bound to a string field of a react-hook-form form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onChangeText,
+  ...textFieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          {...textFieldProps}
+          ref={field.ref}
+          value={field.value}
+          error={fieldState.error?.message}
+          onBlur={field.onBlur}
+          onChangeText={(text) => {
+            field.onChange(text);
+            onChangeText?.(text);
+          }}
+        />
+      )}
+    />
+  );
+}
