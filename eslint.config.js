@@ -95,8 +95,23 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['server/**', 'dev/server/**', 'plugins/**', '*.config.ts', ...TEST_FILES],
+    ignores: [
+      'server/**',
+      'dev/server/**',
+      'dev/catalog/**',
+      'plugins/**',
+      '*.config.ts',
+      ...TEST_FILES,
+    ],
     rules: { ...hermesRules, 'no-console': 'error' },
+  },
+  {
+    // React Navigation reads the root parameter list from a global namespace.
+    files: ['navigation/types.ts'],
+    rules: {
+      '@typescript-eslint/no-namespace': 'off',
+      '@typescript-eslint/no-empty-object-type': 'off',
+    },
   },
   {
     files: ['domain/**'],
@@ -109,7 +124,16 @@ module.exports = defineConfig([
   {
     files: TEST_FILES.map((pattern) => `${pattern}/*.{ts,tsx}`),
     rules: {
+      'import/no-restricted-paths': 'off',
       '@typescript-eslint/explicit-function-return-type': 'off',
+      '@typescript-eslint/no-floating-promises': [
+        'error',
+        {
+          allowForKnownSafeCalls: [
+            { from: 'package', package: 'node:test', name: ['test', 'it', 'describe', 'suite'] },
+          ],
+        },
+      ],
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-unsafe-assignment': 'off',
       '@typescript-eslint/unbound-method': 'off',
