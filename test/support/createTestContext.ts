@@ -7,9 +7,11 @@ import { DEFAULT_SPEED_LIMIT_KMH, type Preferences } from '../../domain/preferen
 import type { Profile } from '../../domain/profile';
 import { systemClock } from '../../platform/systemClock';
 import type { AccountContext } from '../../services/AccountContext';
+import { createI18n } from '../../services/createI18n';
 import type { SessionChange } from '../../services/session/types';
 import type { Clock } from '../../utils/clock';
 import { Emitter } from '../../utils/Emitter';
+import { Formatter } from '../../utils/Formatter';
 import { openSqliteConnection } from './openSqliteConnection';
 
 export const TEST_PROFILE: Profile = {
@@ -44,6 +46,7 @@ export async function createTestContext(options: TestContextOptions = {}) {
   const connection = openSqliteConnection(options.databasePath);
   const preferences = createStore(() => ({ ...TEST_PREFERENCES, ...options.preferences }));
   let profile = { ...TEST_PROFILE, ...options.profile };
+  const { t } = createI18n(preferences);
   const context = {
     clock: options.clock ?? systemClock,
     createId: (): string => randomUUID(),
@@ -55,6 +58,8 @@ export async function createTestContext(options: TestContextOptions = {}) {
     },
     preferences,
     updatePreferences: async (changes) => preferences.setState(changes),
+    translate: t,
+    getFormatter: () => new Formatter({ ...preferences.getState(), t, units: profile.units }),
     sessionChanges: new Emitter<SessionChange>(),
     refreshLocalQueries: () => undefined,
   } satisfies AccountContext;

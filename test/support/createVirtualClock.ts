@@ -1,4 +1,4 @@
-import { createClock } from '@sinonjs/fake-timers';
+import { createClock, type NodeClock } from '@sinonjs/fake-timers';
 
 import type { Clock } from '../../utils/clock';
 
@@ -10,7 +10,7 @@ export interface VirtualClock extends Clock {
 
 /** A clock for Node scripts. Jest tests use `systemClock` on Jest's fake timers. */
 export function createVirtualClock(startTimeMs: number): VirtualClock {
-  const timers = createClock(startTimeMs);
+  const timers = createClock(startTimeMs) as NodeClock;
   return {
     getTimeMs: () => timers.now,
     setTimeout(callback, delayMs) {

@@ -1,0 +1,34 @@
+import * as z from 'zod';
+
+import type { AppServices } from '../services/createServices';
+import type { StandIns } from './createStandIns';
+import { TEST_EMAIL } from './testLogin';
+
+const emailCodesSchema = z.array(z.object({ email: z.string(), code: z.string() }));
+
+export interface DevTools {
+  services: AppServices;
+  standIns: StandIns;
+  /** The codes that the dev server's SMTP server has received, newest first. */
+  listEmailCodes: () => Promise<z.infer<typeof emailCodesSchema>>;
+  /** Signs in through the real email flow. */
+  signInTestUser: (email?: string) => Promise<void>;
+}
+
+export function createDevTools(services: AppServices, standIns: StandIns): DevTools {
+  const listEmailCodes: DevTools['listEmailCodes'] = () =>
+    services.httpClient.sendRequest({
+      method: 'GET',
+      path: '/dev/email-codes',
+      replySchema: emailCodesSchema,
+    });
+
+  async function signInTestUser(email = TEST_EMAIL): Promise<void> {
+    await services.authClient.requestEmailCode(email, services.i18n.language);
+    const message = (await listEmailCodes()).find((candidate) => candidate.email === email);
+    if (!message) throw new Error(`the dev server has no code for ${email}`);
+    await services.accountManager.signIn({ provider: 'email', ...message });
+  }
+
+  return { services, standIns, listEmailCodes, signInTestUser };
+}
