@@ -18,6 +18,11 @@ export async function launchServices(phone: TestPhone): Promise<AppServices> {
   return services;
 }
 
+export async function signInTestUser({ accountManager }: AppServices) {
+  await accountManager.signIn({ provider: 'email', email: TEST_EMAIL, code: TEST_CODE });
+  return accountManager.getAccountServices()!;
+}
+
 /** Starts the services for a user who has signed in and completed Onboarding. */
 export async function launchSignedIn({
   phone = createTestPhone(),
@@ -25,8 +30,7 @@ export async function launchSignedIn({
 }: LaunchOptions = {}) {
   const services = await launchServices(phone);
   phone.backend.profile = { ...TEST_PROFILE, ...options.profile };
-  await services.accountManager.signIn({ provider: 'email', email: TEST_EMAIL, code: TEST_CODE });
-  const accountServices = services.accountManager.getAccountServices()!;
+  const accountServices = await signInTestUser(services);
   await accountServices.syncPendingData();
   await accountServices.permissionStep.completeStep();
   await services.preferences.updatePreferences(options.preferences ?? {});
