@@ -54,8 +54,8 @@ export interface BleTransport {
   ): Unsubscribe;
   /**
    * Connects, requests a larger MTU and discovers services. The attempt has no timeout of its own
-   * and can stay pending while the device is out of range. Aborting `signal` cancels and rejects it.
-   * `onRadioConnected` is called when the device has answered, before the discovery.
+   * and can stay pending while the device is out of range. Aborting `signal` cancels and rejects it,
+   * and has no effect once it has resolved. `onRadioConnected` is called before the discovery.
    */
   connectDevice(
     deviceId: string,

@@ -24,6 +24,10 @@ const NAME_RULES: readonly NameRule[] = [
   { namePrefix: 'YPOO-U3-', fieldFactors: { powerW: 0.01 } },
   { namePrefix: 'WLT-BK', wakeCommands: [{ type: 'stop' }, { type: 'start' }] },
   { namePrefix: 'USDC-D700', wakeCommands: [{ type: 'stop' }] },
+  { namePrefix: 'B94', defaultSettings: { resistanceFormat: 'uint8Tenths' } },
+  { namePrefix: 'MRK-S36C-', defaultSettings: { resistanceFormat: 'uint8Tenths' } },
+  { namePrefix: '3G CARDIO RB', defaultSettings: { resistanceFormat: 'uint8Tenths' } },
+  { namePrefix: 'DOMYOS', defaultSettings: { resistanceFormat: 'uint8Levels' } },
   // Horizon T202.
   { namePrefix: 'JFTM T202', defaultSettings: { commandSpeedUnit: 'mph' } },
 ];

@@ -2,7 +2,7 @@ import type { MachineKind, MachineReading } from '../domain/machine';
 
 export type ReadingField = keyof MachineReading;
 
-interface Bounds {
+export interface Bounds {
   min: number;
   max: number;
 }

@@ -28,6 +28,8 @@ type RequestResult = CommandResult | 'notPermitted';
 
 interface PendingRequest {
   bytes: Uint8Array;
+  /** False after a failed write, when a response can only belong to an earlier request. */
+  isWritten: boolean;
   settleRequest: (result: RequestResult) => void;
 }
 
@@ -118,12 +120,14 @@ export class ControlPoint {
           settleRequest('rejected');
           return;
         }
+        request.isWritten = true;
         this.connection.writeCharacteristic(CONTROL_POINT, bytes).catch(() => {
+          request.isWritten = false;
           if (!this.pendingRequests.has(request)) return;
           cancelRetry = clock.setTimeout(writeRequest, WRITE_RETRY_INTERVAL_MS);
         });
       };
-      const request = { bytes, settleRequest };
+      const request = { bytes, isWritten: false, settleRequest };
       const cancelTimeout = clock.setTimeout(() => settleRequest('timeout'), timeoutMs);
       // The response can arrive before the write resolves.
       this.pendingRequests.add(request);
@@ -135,7 +139,7 @@ export class ControlPoint {
     const response = decodeControlResponse(bytes);
     if (!response) return;
     for (const request of this.pendingRequests) {
-      if (request.bytes[0] === response.requestOpCode) {
+      if (request.isWritten && request.bytes[0] === response.requestOpCode) {
         request.settleRequest(convertResultCode(response.resultCode));
       }
     }

@@ -1,8 +1,8 @@
 import type { MachineKind, MachineReading } from '../../domain/machine';
 import { readInteger } from '../bytes';
 import type { FieldFactors } from '../nameRules';
-import { isWithinBounds, PLAUSIBLE_BOUNDS } from '../plausibleValues';
-import { getFlagsType, readPresenceFlags, selectFields } from './packetLayout';
+import { isWithinBounds } from '../plausibleValues';
+import { getPacketLayout } from './packetLayout';
 
 /** 500 m in 1 s is 1800 km/h. */
 const SPEED_KMH_AT_1_S_PER_500M = 1800;
@@ -17,24 +17,17 @@ export function decodeMachineData(
   fieldFactors?: FieldFactors,
 ): MachineReading {
   const reading: MachineReading = {};
-  const flags = readPresenceFlags(machineKind, bytes);
-  const bounds = PLAUSIBLE_BOUNDS[machineKind];
-  let offset = getFlagsType(machineKind).byteCount;
-
-  for (const field of selectFields(machineKind, flags, bytes)) {
-    if (field.flagMask > flags) break;
-    if ((flags & field.flagMask) === 0) continue;
-    const { name, type } = field;
+  getPacketLayout(machineKind, bytes).forEach(({ name, offset, type, divisor, bounds }) => {
     const rawValue = readInteger(bytes, offset, type);
-    offset += type.byteCount;
-    if (name === undefined || rawValue === undefined) continue;
-
-    const value = (rawValue * (fieldFactors?.[name] ?? 1)) / field.divisor;
-    const isAvailable = rawValue !== type.maxValue;
-    if (isAvailable && isWithinBounds(value, bounds[name])) reading[name] = value;
-    // A rower at rest reports a pace of 0 or "not available".
-    if (name === 'paceSPer500m' && (value === 0 || !isAvailable)) reading.speedKmh = 0;
-  }
+    if (rawValue === undefined) return;
+    const value = (rawValue * (fieldFactors?.[name] ?? 1)) / divisor;
+    if (rawValue !== type.maxValue && isWithinBounds(value, bounds)) {
+      reading[name] = value;
+    } else if (name === 'paceSPer500m' && (rawValue === 0 || rawValue === type.maxValue)) {
+      // A rower at rest reports a pace of 0 or "not available".
+      reading.speedKmh = 0;
+    }
+  });
 
   if (reading.paceSPer500m !== undefined) {
     reading.speedKmh = SPEED_KMH_AT_1_S_PER_500M / reading.paceSPer500m;

@@ -1,7 +1,16 @@
 // Revisions of the standard disagree on three fields. A packet's length shows which one it follows.
 import type { MachineKind } from '../../domain/machine';
 import { type IntegerType, isBitSet, readInteger, UINT8, UINT16, UINT24 } from '../bytes';
+import { type Bounds, PLAUSIBLE_BOUNDS, type ReadingField } from '../plausibleValues';
 import { DATA_FIELDS, type DataField } from './dataFields';
+
+interface LocatedField {
+  name: ReadingField;
+  offset: number;
+  type: IntegerType;
+  divisor: number;
+  bounds: Bounds;
+}
 
 interface LayoutVariant {
   fields: readonly DataField[];
@@ -11,8 +20,9 @@ interface LayoutVariant {
 const MORE_DATA_MASK = 1;
 /** A notification's capacity at the default MTU. Some machines truncate longer records to it. */
 const DEFAULT_PAYLOAD_BYTE_COUNT = 20;
+const MAX_CACHED_LAYOUT_COUNT = 16;
 
-export function getFlagsType(machineKind: MachineKind): IntegerType {
+function getFlagsType(machineKind: MachineKind): IntegerType {
   return machineKind === 'elliptical' ? UINT24 : UINT16;
 }
 
@@ -77,17 +87,54 @@ const LAYOUT_VARIANTS: Record<MachineKind, readonly LayoutVariant[]> = {
 };
 
 /** Returns the standard fields, unless a variant fits the packet's length exactly. */
-export function selectFields(
+function selectFields(
   machineKind: MachineKind,
   flags: number,
   bytes: Uint8Array,
 ): readonly DataField[] {
-  for (const { fields, isCandidate } of LAYOUT_VARIANTS[machineKind]) {
-    if (isCandidate(flags, bytes) && countBytes(machineKind, fields, flags) === bytes.length) {
-      return fields;
+  const variant = LAYOUT_VARIANTS[machineKind].find(
+    ({ fields, isCandidate }) =>
+      isCandidate(flags, bytes) && countBytes(machineKind, fields, flags) === bytes.length,
+  );
+  return variant?.fields ?? DATA_FIELDS[machineKind];
+}
+
+function locateFields(machineKind: MachineKind, flags: number, bytes: Uint8Array): LocatedField[] {
+  const locatedFields: LocatedField[] = [];
+  let offset = getFlagsType(machineKind).byteCount;
+  for (const { flagMask, name, type, divisor } of selectFields(machineKind, flags, bytes)) {
+    if ((flags & flagMask) === 0) continue;
+    if (name !== undefined) {
+      const bounds = PLAUSIBLE_BOUNDS[machineKind][name];
+      locatedFields.push({ name, offset, type, divisor, bounds });
     }
+    offset += type.byteCount;
   }
-  return DATA_FIELDS[machineKind];
+  return locatedFields;
+}
+
+/** A machine repeats a few layouts, and locating their fields is most of the cost of decoding. */
+const layoutCaches: Partial<Record<MachineKind, Map<number, readonly LocatedField[]>>> = {};
+
+/** Lists the announced fields that a reading holds. The packet can end before some of them. */
+export function getPacketLayout(
+  machineKind: MachineKind,
+  bytes: Uint8Array,
+): readonly LocatedField[] {
+  const flags = readPresenceFlags(machineKind, bytes);
+  const byteCount = bytes.length;
+  // Only at this length does the layout depend on more than the flags and the length.
+  if (byteCount === DEFAULT_PAYLOAD_BYTE_COUNT) return locateFields(machineKind, flags, bytes);
+
+  const cache = (layoutCaches[machineKind] ??= new Map<number, readonly LocatedField[]>());
+  const key = byteCount * 0x1000000 + flags;
+  let layout = cache.get(key);
+  if (!layout) {
+    if (cache.size >= MAX_CACHED_LAYOUT_COUNT) cache.clear();
+    layout = locateFields(machineKind, flags, bytes);
+    cache.set(key, layout);
+  }
+  return layout;
 }
 
 /** The bytes that the flags announce beyond the packet's end. Negative for trailing bytes. */

@@ -175,10 +175,7 @@ export class BleConnectionManager implements ConnectionManager {
       const getLog = (): PacketLog => this.machine.packetLog ?? packetLog;
       return openStrapLink(createLoggedConnection(connection, getLog), this.options.clock);
     }
-    const { keptDeviceId = target.deviceId } = this.machine;
-    if (keptDeviceId !== target.deviceId) {
-      throw new Error('deviceId differs from that of keepMachineConnected');
-    }
+    this.assertMachineReplaceable(target.deviceId);
     this.publishPacketLog(packetLog);
     const loggedConnection = createLoggedConnection(connection, () => packetLog);
     return this.machine.openLink(loggedConnection, target);
@@ -190,9 +187,19 @@ export class BleConnectionManager implements ConnectionManager {
     packetLog: PacketLog,
   ): Device {
     const device = createDeviceRecord(target, link, this.options.clock.getTimeMs());
-    if (link instanceof StrapLink) this.strap.attachLink(link, device);
-    else this.machine.attachLink(link, device, packetLog);
+    if (link instanceof StrapLink) {
+      this.strap.attachLink(link, device);
+    } else {
+      this.assertMachineReplaceable(target.deviceId);
+      this.machine.attachLink(link, device, packetLog);
+    }
     return device;
+  }
+
+  /** Another machine's readings must not enter the open session. */
+  private assertMachineReplaceable(deviceId: string): void {
+    const { keptDeviceId = deviceId } = this.machine;
+    if (keptDeviceId !== deviceId) throw new Error('deviceId differs from keptDeviceId');
   }
 
   private async restoreMachine(deviceId: string): Promise<void> {

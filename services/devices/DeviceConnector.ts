@@ -14,7 +14,7 @@ interface ClosableLink {
 interface LinkRequest<Link extends ClosableLink, Result> {
   deviceId: string;
   openLink: (connection: BleConnection) => Promise<Link>;
-  /** Takes ownership of the link. It is not called for a cancelled attempt or a lost link. */
+  /** Owns the link unless it throws. It is not called for a cancelled attempt or a lost link. */
   attachLink: (link: Link) => Result;
 }
 
@@ -52,7 +52,7 @@ export class DeviceConnector {
     const stopReconnecting = (): void => {
       isStopped = true;
       cancelInterval?.();
-      if (attempt && this.deviceIdsByAttempt.has(attempt)) attempt.abort();
+      attempt?.abort();
     };
     const startAttempt = (attemptIndex: number): void => {
       const request = requests[attemptIndex % requests.length];
@@ -92,16 +92,20 @@ export class DeviceConnector {
         connection = await this.openConnection(deviceId, attempt, radioTimeoutMs);
         assertNotAborted(attempt);
         const unsubscribe = connection.subscribeToDisconnect(() => attempt.abort());
-        link = await openLink(connection);
+        link = await openLink(connection).catch((error: unknown) => {
+          // After a link loss, the setup's own error names the wrong cause.
+          assertNotAborted(attempt);
+          throw error;
+        });
         unsubscribe();
         assertNotAborted(attempt);
+        return attachLink(link);
       } catch (error) {
         await (link ?? connection)?.closeConnection();
         throw error;
       } finally {
         this.deviceIdsByAttempt.delete(attempt);
       }
-      return attachLink(link);
     });
   }
 
