@@ -1,0 +1,82 @@
+import helmet from '@fastify/helmet';
+import { sql } from 'drizzle-orm';
+import Fastify, { type FastifyError } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import { registerAccountRoutes, registerSignInRoutes } from './auth/authRoutes';
+import { requireBearerToken } from './auth/requireBearerToken';
+import { registerCoachRoutes } from './coach/coachRoutes';
+import { deleteExpiredRows } from './database/deleteExpiredRows';
+import { MINUTE_MS } from './durations';
+import { ApiError } from './http/ApiError';
+import type { ApiServer } from './http/ApiServer';
+import { createLoggerOptions } from './http/logging';
+import { sendError } from './http/sendError';
+import { registerProfileRoutes } from './profile/profileRoutes';
+import type { ServerDependencies } from './ServerDependencies';
+import { registerMediaRoutes } from './videos/mediaRoutes';
+import { registerVideoRoutes } from './videos/videoRoutes';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_RECEIVE_TIMEOUT_MS = 30_000;
+const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
+
+function registerHealthRoute(server: ApiServer, { database }: ServerDependencies): void {
+  server.get('/health', { logLevel: 'warn' }, async () => {
+    await database.execute(sql`SELECT 1`).catch((cause: unknown) => {
+      throw new ApiError('internalError', 'PostgreSQL is unreachable', { statusCode: 503, cause });
+    });
+    return { status: 'ok' };
+  });
+}
+
+function scheduleCleanup(server: ApiServer, { database, clock }: ServerDependencies): void {
+  const timer = setInterval(() => {
+    deleteExpiredRows(database, clock.getTimeMs()).catch((error: unknown) => {
+      server.log.error({ err: error }, 'deleteExpiredRows failed');
+    });
+  }, CLEANUP_INTERVAL_MS);
+  server.addHook('onClose', () => clearInterval(timer));
+}
+
+export function buildServer(dependencies: ServerDependencies): ApiServer {
+  const { clock, log, trustedProxies = [] } = dependencies;
+  const server = Fastify({
+    logger: createLoggerOptions(log),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    trustProxy: trustedProxies,
+    frameworkErrors: (error, _request, reply) => sendError(reply, error, clock.getTimeMs()),
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setErrorHandler<FastifyError | ApiError>((error, _request, reply) =>
+    sendError(reply, error, clock.getTimeMs()),
+  );
+  server.setNotFoundHandler(() => {
+    throw new ApiError('notFound', 'no resource matches the method and path');
+  });
+  server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  server.addHook('onRequest', (_request, reply, done) => {
+    // Keeps tokens and health data out of HTTP caches. A media reply sets its own value.
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  server.register((publicScope: ApiServer, _options, done) => {
+    registerHealthRoute(publicScope, dependencies);
+    registerSignInRoutes(publicScope, dependencies);
+    registerMediaRoutes(publicScope, dependencies);
+    done();
+  });
+  server.register((accountScope: ApiServer, _options, done) => {
+    requireBearerToken(accountScope, dependencies);
+    registerAccountRoutes(accountScope, dependencies);
+    registerProfileRoutes(accountScope, dependencies);
+    registerVideoRoutes(accountScope, dependencies);
+    registerCoachRoutes(accountScope, dependencies);
+    done();
+  });
+  scheduleCleanup(server, dependencies);
+  return server;
+}

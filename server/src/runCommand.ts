@@ -1,0 +1,13 @@
+export function describeError(error: unknown): string {
+  // A failed connection to a host with several addresses is an AggregateError with no message.
+  if (error instanceof AggregateError) return error.errors.map(describeError).join(', ');
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Runs an entry point. A failure prints its message without a stack trace and exits with 1. */
+export function runCommand(command: () => Promise<void>): void {
+  command().catch((error: unknown) => {
+    console.error(describeError(error));
+    process.exit(1);
+  });
+}
