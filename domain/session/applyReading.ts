@@ -59,7 +59,7 @@ function updatePause(
     ...state,
     phase: { ...phase, hasReachedStandstill, hasAlerted },
     // During a pause the baselines follow the console, and the totals stay.
-    counters: { latest: state.counters.latest, totals: previousState.counters.totals },
+    counters: { ...state.counters, totals: previousState.counters.totals },
   };
 }
 

@@ -1,6 +1,6 @@
 import { KM_PER_MILE } from '../../utils/units';
 import type { SpeedUnit } from '../device';
-import { scaleDistanceCounter } from './counters';
+import { dropDistanceCounter } from './counters';
 import { getSession, type RecordingState, type Transition } from './recordingState';
 import type { Sample, SampleCorrection } from './types';
 
@@ -11,18 +11,22 @@ export function getAlternateUnitFactor(speedUnit: SpeedUnit): number {
   return speedUnit === 'kmh' ? KM_PER_MILE : 1 / KM_PER_MILE;
 }
 
-/** Corrects the speeds and distances that were recorded in the wrong unit, and the energy estimate. */
+/**
+ * Corrects the speeds that were recorded in the wrong unit, and the estimates that use them. The
+ * distance becomes an estimate, because the counter's unit is unknown on a machine that sends mph.
+ */
 export function changeSpeedUnit(state: RecordingState, speedUnit: SpeedUnit): Transition {
   if (speedUnit === state.speedUnit) return { state };
   const { accumulator, heldValues } = state;
   const { sampleCount, lastSample } = accumulator;
+  const { distanceM, kcal, isKcalEstimated } = getSession(state);
   const factor = getAlternateUnitFactor(state.speedUnit);
-  const { isKcalEstimated, kcal } = getSession(state);
+  const estimatedDistanceM = accumulator.estimatedDistanceM * factor;
 
-  const corrections: SampleCorrection[] = [
-    { field: 'speedKmh', factor, sampleCount },
-    { field: 'distanceM', factor, sampleCount },
-  ];
+  const corrections: SampleCorrection[] = [{ field: 'speedKmh', factor, sampleCount }];
+  if (distanceM > 0) {
+    corrections.push({ field: 'distanceM', factor: estimatedDistanceM / distanceM, sampleCount });
+  }
   if (isKcalEstimated && kcal > 0) {
     corrections.push({ field: 'kcal', factor: state.alternateUnitKcal / kcal, sampleCount });
   }
@@ -35,11 +39,11 @@ export function changeSpeedUnit(state: RecordingState, speedUnit: SpeedUnit): Tr
       ...heldValues,
       speedKmh: heldSpeed && { ...heldSpeed, value: heldSpeed.value * factor },
     },
-    counters: scaleDistanceCounter(state.counters, factor),
+    counters: dropDistanceCounter(state.counters, estimatedDistanceM),
     accumulator: {
       ...accumulator,
       lastSample: lastSample && correctSample(lastSample, corrections),
-      estimatedDistanceM: accumulator.estimatedDistanceM * factor,
+      estimatedDistanceM,
       estimatedKcal: state.alternateUnitKcal,
     },
     alternateUnitKcal: accumulator.estimatedKcal,

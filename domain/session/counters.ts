@@ -10,14 +10,13 @@ const COUNTER_NAMES = [
 ] as const;
 type CounterName = (typeof COUNTER_NAMES)[number];
 
-/** A smaller difference is the rounding error of a unit conversion. */
-const MIN_CHANGE = 0.001;
-
 export interface Counters {
   /** The console's last values. */
   latest: Partial<Record<CounterName, { value: number; changedAtMs: number }>>;
   /** The sum of each counter's increases. It is absent until the first increase. */
   totals: Partial<Record<CounterName, number>>;
+  /** Estimates from before a counter's first value, which its first increase does not replace. */
+  initialTotals: Partial<Record<CounterName, number>>;
 }
 
 /** A first value, a decrease and an impossible increase add nothing and become the new baseline. */
@@ -32,25 +31,25 @@ export function updateCounters(
   for (const name of COUNTER_NAMES) {
     const value = reading[name];
     const previous = latest[name];
-    if (value === undefined) continue;
-    if (previous !== undefined && Math.abs(value - previous.value) < MIN_CHANGE) continue;
+    if (value === undefined || value === previous?.value) continue;
     latest[name] = { value, changedAtMs: timeMs };
     if (previous === undefined) continue;
 
     const increase = value - previous.value;
     const elapsedS = (timeMs - previous.changedAtMs) / 1000;
     if (increase > 0 && increase <= getMaxIncrease(name, machineKind, elapsedS)) {
-      totals[name] = (totals[name] ?? 0) + increase;
+      totals[name] = (totals[name] ?? counters.initialTotals[name] ?? 0) + increase;
     }
   }
-  return { latest, totals };
+  return { ...counters, latest, totals };
 }
 
-export function scaleDistanceCounter({ latest, totals }: Counters, factor: number): Counters {
-  const baseline = latest.distanceM;
+/** Forgets the distance counter. If it is reported again, it counts on from `distanceM`. */
+export function dropDistanceCounter(counters: Counters, distanceM: number): Counters {
   return {
-    latest: { ...latest, distanceM: baseline && { ...baseline, value: baseline.value * factor } },
-    totals: { ...totals, distanceM: totals.distanceM && totals.distanceM * factor },
+    latest: { ...counters.latest, distanceM: undefined },
+    totals: { ...counters.totals, distanceM: undefined },
+    initialTotals: { ...counters.initialTotals, distanceM },
   };
 }
 

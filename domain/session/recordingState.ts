@@ -87,7 +87,7 @@ export function createRecordingState(
     isAutoPauseSuspended: false,
     isLinkUp: true,
     heldValues: {},
-    counters: { latest: {}, totals: {} },
+    counters: { latest: {}, totals: {}, initialTotals: {} },
     accumulator: EMPTY_ACCUMULATOR,
     speedUnit,
     alternateUnitKcal: 0,

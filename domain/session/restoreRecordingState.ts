@@ -27,6 +27,7 @@ export function restoreRecordingState(
     counters: {
       latest: {},
       totals: { distanceM, kcal, strokeCount, strideCount, stepCount, floorCount },
+      initialTotals: { distanceM: session.distanceM, kcal: session.kcal },
     },
   };
 }

@@ -16,13 +16,11 @@ import type {
   Session,
   TrackingMode,
 } from '../../domain/session/types';
-import type { CancelTimer } from '../../utils/clock';
 import { Emitter, type Unsubscribe } from '../../utils/Emitter';
 import type { AccountContext } from '../AccountContext';
 import type { ConnectionManager } from '../devices/types';
 import { Recording } from './Recording';
-import { closeUnfinishedSessions, createRecoveryNotice } from './sessionRecovery';
-import { WRITE_RETRY_DELAY_MS } from './SessionWriter';
+import { SessionRecovery } from './SessionRecovery';
 import { subscribeToConnection } from './subscribeToConnection';
 import type {
   RecorderEvent,
@@ -40,13 +38,18 @@ type MachineSessionRecorderOptions = Pick<
 export class MachineSessionRecorder implements SessionRecorder {
   readonly store = createStore<RecorderSnapshot>(() => ({}));
   readonly events = new Emitter<RecorderEvent>();
+  private readonly recovery: SessionRecovery;
   private readonly unsubscribeFromChanges: Unsubscribe;
   private unsubscribeFromConnection?: Unsubscribe;
   private recording?: Recording;
   private pendingDisconnect?: Promise<void>;
-  private cancelRecoveryRetry?: CancelTimer;
 
   constructor(private readonly options: MachineSessionRecorderOptions) {
+    this.recovery = new SessionRecovery({
+      ...options,
+      getLiveSessionId: () => this.store.getState().live?.session.id,
+      onNotice: (notice) => this.store.setState({ notice }),
+    });
     this.unsubscribeFromChanges = options.sessionChanges.subscribe((change) => {
       const noticeSessionId = this.store.getState().notice?.session.id;
       const isDeleted = change.type === 'deleted' && change.session.id === noticeSessionId;
@@ -110,22 +113,8 @@ export class MachineSessionRecorder implements SessionRecorder {
     this.recording?.dispatchEvent({ type: 'setAutoPauseSuspended', isSuspended });
   }
 
-  /** Never rejects: with full storage the app still starts, and the recovery is retried. */
-  async recoverUnfinishedSession(): Promise<void> {
-    const { clock, database } = this.options;
-    this.cancelRecoveryRetry?.();
-    let sessions: Session[];
-    try {
-      sessions = await closeUnfinishedSessions(database, this.store.getState().live?.session.id);
-    } catch {
-      const retryRecovery = (): void => void this.recoverUnfinishedSession();
-      this.cancelRecoveryRetry = clock.setTimeout(retryRecovery, WRITE_RETRY_DELAY_MS);
-      return;
-    }
-    for (const session of sessions) {
-      this.options.sessionChanges.emit({ type: 'saved', session });
-      this.store.setState({ notice: createRecoveryNotice(session, clock.getTimeMs()) });
-    }
+  recoverUnfinishedSession(): Promise<void> {
+    return this.recovery.recoverSessions();
   }
 
   async continueSession(): Promise<void> {
@@ -163,7 +152,7 @@ export class MachineSessionRecorder implements SessionRecorder {
     this.recording = undefined;
     this.unsubscribeFromChanges();
     this.unsubscribeFromConnection?.();
-    this.cancelRecoveryRetry?.();
+    this.recovery.dispose();
     await recording?.dispose();
   }
 

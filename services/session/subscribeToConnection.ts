@@ -26,7 +26,7 @@ export function subscribeToConnection(
     machineEvents.subscribe(({ type }) => forwardMachineEvent(SESSION_EVENTS[type])),
     strapHeartRates.subscribe((hr) => listener({ type: 'strapHr', hr })),
     store.subscribe(({ machine }) => {
-      // Forgetting or replacing the machine closes its link without a `disconnected` event.
+      // `disconnectMachine` closes the link without a `disconnected` event.
       if (machine?.device.id !== deviceId) listener({ type: 'disconnected' });
       else listener({ type: 'setSpeedUnit', speedUnit: machine.device.dataSpeedUnit });
     }),

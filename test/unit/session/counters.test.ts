@@ -92,12 +92,21 @@ describe('speed unit correction', () => {
     );
   });
 
-  it('converts the total and the baseline of the distance counter', () => {
+  it('replaces the distance counter by the integral of the corrected speed', () => {
     const driver = new SessionDriver('treadmill');
-    driver.sendReadings(2, (index) => ({ speedKmh: 5, distanceM: 100 + index * 100 }));
+    driver.sendReadings(36, (index) => ({ speedKmh: 5, distanceM: index }));
     driver.sendEvent({ type: 'setSpeedUnit', speedUnit: 'mph' });
-    driver.sendReading({ distanceM: 300 * 1.609344 });
-    expect(driver.session.distanceM).toBeCloseTo(321.87);
+    driver.sendReadings(36, { speedKmh: SPEED_KMH_AT_5_MPH });
+    expect(driver.session.distanceM).toBeCloseTo(160.93);
+  });
+
+  it('keeps the earlier distance when the counter returns with km/h', () => {
+    const driver = new SessionDriver('treadmill');
+    driver.sendEvent({ type: 'setSpeedUnit', speedUnit: 'mph' });
+    driver.sendReadings(36, { speedKmh: SPEED_KMH_AT_5_MPH });
+    driver.sendEvent({ type: 'setSpeedUnit', speedUnit: 'kmh' });
+    driver.sendReadings(2, (index) => ({ speedKmh: 5, distanceM: 400 + index }));
+    expect(driver.session.distanceM).toBeCloseTo(51);
   });
 
   it('keeps the energy that the console counted', () => {
@@ -109,11 +118,10 @@ describe('speed unit correction', () => {
 
   it('is undone by a change back to km/h', () => {
     const driver = new SessionDriver('treadmill');
-    driver.sendReadings(36, { speedKmh: 5, distanceM: 333 });
+    driver.sendReadings(36, { speedKmh: 5 });
     const { kcal } = driver.session;
     driver.sendEvent({ type: 'setSpeedUnit', speedUnit: 'mph' });
     driver.sendEvent({ type: 'setSpeedUnit', speedUnit: 'kmh' });
-    driver.sendReading({ speedKmh: 5, distanceM: 333 });
     expect(driver.session).toMatchObject({ distanceM: expect.closeTo(50), kcal });
   });
 });
