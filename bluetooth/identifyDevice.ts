@@ -14,7 +14,7 @@ import {
 import { findNameRule } from './nameRules';
 import { hasCharacteristic } from './optionalCharacteristics';
 
-export interface AdvertisedIdentity {
+interface AdvertisedIdentity {
   protocol?: DeviceProtocol;
   kind?: DeviceKind;
 }

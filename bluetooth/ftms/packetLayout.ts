@@ -122,18 +122,19 @@ export function getPacketLayout(
   bytes: Uint8Array,
 ): readonly LocatedField[] {
   const flags = readPresenceFlags(machineKind, bytes);
-  const byteCount = bytes.length;
-  // Only at this length does the layout depend on more than the flags and the length.
-  if (byteCount === DEFAULT_PAYLOAD_BYTE_COUNT) return locateFields(machineKind, flags, bytes);
-
   const cache = (layoutCaches[machineKind] ??= new Map<number, readonly LocatedField[]>());
-  const key = byteCount * 0x1000000 + flags;
-  let layout = cache.get(key);
-  if (!layout) {
-    if (cache.size >= MAX_CACHED_LAYOUT_COUNT) cache.clear();
-    layout = locateFields(machineKind, flags, bytes);
-    cache.set(key, layout);
-  }
+  // The flags have at most 24 bits.
+  const key = bytes.length * 0x1000000 + flags;
+  const cachedLayout = cache.get(key);
+  if (cachedLayout) return cachedLayout;
+
+  const layout = locateFields(machineKind, flags, bytes);
+  // Only in this case does the layout depend on more than the flags and the length.
+  const dependsOnContent =
+    bytes.length === DEFAULT_PAYLOAD_BYTE_COUNT &&
+    countBytes(machineKind, DATA_FIELDS[machineKind], flags) === bytes.length + 1;
+  if (cache.size >= MAX_CACHED_LAYOUT_COUNT) cache.clear();
+  if (!dependsOnContent) cache.set(key, layout);
   return layout;
 }
 

@@ -102,7 +102,7 @@ function checkMergedValues({ characteristic, packets, expected }: Capture): void
     Object.assign(values, decodePacket(bytes, index * PACKET_INTERVAL_MS));
   });
 
-  if (Object.keys(expected).length === 0) assert.deepEqual(values, {} as typeof values);
+  if (Object.keys(expected).length === 0) assert.equal(Object.keys(values).length, 0);
   for (const [key, expectedValue] of Object.entries(expected)) {
     const value = values[key];
     const isMatch =

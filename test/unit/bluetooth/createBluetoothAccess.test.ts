@@ -8,9 +8,14 @@ const SCAN = 'android.permission.BLUETOOTH_SCAN';
 const CONNECT = 'android.permission.BLUETOOTH_CONNECT';
 const LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 
+interface PhoneState {
+  grantedPermissions?: string[];
+  adapterState?: AdapterState;
+}
+
 function createAccess(
   Platform: BluetoothAccessLibrary['Platform'],
-  { grantedPermissions = [] as string[], adapterState = 'on' as AdapterState } = {},
+  { grantedPermissions = [], adapterState = 'on' }: PhoneState = {},
 ) {
   const Linking = {
     openSettings: jest.fn(async () => undefined),

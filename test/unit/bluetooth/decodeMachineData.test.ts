@@ -124,6 +124,21 @@ describe('decodeMachineData', () => {
         hr: 150,
       },
     ],
+    [
+      'reads the uint8 resistance of a complete 20-byte record with the same flags',
+      'bike',
+      '740b b80b b400 d20400 0c c800 3200 5802 0a 96 5802',
+      {
+        speedKmh: 30,
+        cadence: 90,
+        distanceM: 1234,
+        resistance: 12,
+        powerW: 200,
+        kcal: 50,
+        hr: 150,
+        elapsedS: 600,
+      },
+    ],
     ['skips uint8 treadmill paces', 'treadmill', '6101 01 01 96', { hr: 150 }],
     ['skips uint16 treadmill paces', 'treadmill', '6101 b400 b400 96', { hr: 150 }],
   ])('%s', (_title, machineKind, packet, expected) => {
