@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyError } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -10,7 +9,7 @@ import { deleteExpiredRows } from './database/deleteExpiredRows';
 import { MINUTE_MS } from './durations';
 import { ApiError } from './http/ApiError';
 import type { ApiServer } from './http/ApiServer';
-import { createLoggerOptions } from './http/logging';
+import { createLoggerOptions, RequestLogController } from './http/logging';
 import { sendError } from './http/sendError';
 import { registerProfileRoutes } from './profile/profileRoutes';
 import type { ServerDependencies } from './ServerDependencies';
@@ -20,6 +19,14 @@ import { registerVideoRoutes } from './videos/videoRoutes';
 const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 30_000;
 const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
+
+const SECURITY_HEADERS = {
+  // Keeps tokens and health data out of HTTP caches. A media reply sets its own value.
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
 
 function registerHealthRoute(server: ApiServer, { database }: ServerDependencies): void {
   server.get('/health', { logLevel: 'warn' }, async () => {
@@ -43,6 +50,7 @@ export function buildServer(dependencies: ServerDependencies): ApiServer {
   const { clock, log, trustedProxies = [] } = dependencies;
   const server = Fastify({
     logger: createLoggerOptions(log),
+    logController: new RequestLogController(),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     trustProxy: trustedProxies,
@@ -56,10 +64,8 @@ export function buildServer(dependencies: ServerDependencies): ApiServer {
   server.setNotFoundHandler(() => {
     throw new ApiError('notFound', 'no resource matches the method and path');
   });
-  server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   server.addHook('onRequest', (_request, reply, done) => {
-    // Keeps tokens and health data out of HTTP caches. A media reply sets its own value.
-    reply.header('cache-control', 'no-store');
+    reply.headers(SECURITY_HEADERS);
     done();
   });
 

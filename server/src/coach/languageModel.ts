@@ -70,7 +70,7 @@ export function createLanguageModel(
       const request: OpenAI.ChatCompletionCreateParamsNonStreaming = {
         model: config.COACH_MODEL,
         messages,
-        max_tokens: MAX_REPLY_TOKEN_COUNT,
+        max_completion_tokens: MAX_REPLY_TOKEN_COUNT,
         response_format: replySchema && {
           type: 'json_schema',
           json_schema: { name: 'reply', schema: replySchema },

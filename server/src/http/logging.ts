@@ -1,4 +1,10 @@
-import type { FastifyLoggerOptions, LogLevel } from 'fastify';
+import {
+  LogController,
+  type FastifyLoggerOptions,
+  type FastifyReply,
+  type FastifyRequest,
+  type LogLevel,
+} from 'fastify';
 
 import { ApiError } from './ApiError';
 
@@ -38,4 +44,19 @@ export function createLoggerOptions(options: LogOptions): FastifyLoggerOptions {
       err: serializeError,
     },
   };
+}
+
+/** Writes one line per request, where Fastify's default writes two. */
+export class RequestLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTimeMs: Math.round(reply.elapsedTime) };
+    if (error) reply.log.error({ ...fields, err: error }, 'request errored');
+    else reply.log.info(fields, 'request completed');
+  }
 }
