@@ -7,7 +7,7 @@ import { convertRowToSession, convertSessionToRow, type SessionRow } from './ses
 const INSERT_ONLY_COLUMNS = new Set(['id', 'machine_kind', 'started_at_ms', 'local_date']);
 
 /** Bounds the index range of an overlap check. */
-const MAX_SESSION_SPAN_MS = 7 * 24 * 3_600_000;
+export const MAX_SESSION_SPAN_MS = 7 * 24 * 3_600_000;
 
 /** The sort key of the last session of a page. */
 export type SessionCursor = Pick<Session, 'startedAtMs' | 'id'>;

@@ -2,7 +2,7 @@ import type { MachineKind, MachineReading } from '../machine';
 import type { Counters } from './counters';
 import { INSTANT_METRICS, type InstantMetric, type MetricValues } from './types';
 
-const HOLD_DURATION_MS = 5000;
+export const HOLD_DURATION_MS = 5000;
 const STALE_POWER_DELAY_MS = 5000;
 /** Strokes at 15 per minute are 4 s apart. */
 const STALE_ROWER_DELAY_MS = 6000;

@@ -1,6 +1,7 @@
 import type { SpeedUnit } from '../device';
-import { createRecordingState, type RecordingState } from './recordingState';
+import { createRecordingState, type RecordingState, type SessionDetails } from './recordingState';
 import { addSample } from './sampling';
+import type { TotalsAccumulator } from './totals';
 import type { Sample, Session } from './types';
 
 /**
@@ -16,18 +17,29 @@ export function restoreRecordingState(
   const { strokeCount, strideCount, stepCount, floorCount } = session;
   const distanceM = session.isDistanceEstimated ? undefined : session.distanceM;
   const kcal = session.isKcalEstimated ? undefined : session.kcal;
-  const state = createRecordingState(
-    { ...session, hcSyncState: 'pending' },
-    speedUnit,
-    clockTimeMs,
-  );
+  const details: SessionDetails = { ...session, hcSyncState: 'pending' };
+  const state = samples.reduce(addSample, createRecordingState(details, speedUnit, clockTimeMs));
   return {
-    ...samples.reduce(addSample, state),
+    ...state,
+    accumulator: applyStoredTotals(state.accumulator, session),
     timeMs: Math.max(clockTimeMs, session.endedAtMs ?? clockTimeMs),
     counters: {
       latest: {},
       totals: { distanceM, kcal, strokeCount, strideCount, stepCount, floorCount },
       initialTotals: { distanceM: session.distanceM, kcal: session.kcal },
     },
+  };
+}
+
+/** After a unit correction, the samples no longer add up to exactly the stored totals. */
+function applyStoredTotals(accumulator: TotalsAccumulator, session: Session): TotalsAccumulator {
+  const { distanceM, isDistanceEstimated, avgSpeedKmh } = session;
+  return {
+    ...accumulator,
+    estimatedDistanceM: isDistanceEstimated ? distanceM : accumulator.estimatedDistanceM,
+    movingDurationS:
+      avgSpeedKmh === undefined
+        ? accumulator.movingDurationS
+        : Math.round((distanceM * 3.6) / avgSpeedKmh),
   };
 }

@@ -1,6 +1,7 @@
+import { clampNumber, roundToDigits } from '../../utils/numbers';
 import { getHeartRateZone } from '../heartRateZones';
 import { estimateKcalPerSecond } from './calories';
-import { hasMovementMetric, isMoving } from './metrics';
+import { hasMovementMetric, HOLD_DURATION_MS, isMoving } from './metrics';
 import type { Sample, Session, ZoneDurationsS } from './types';
 
 export type TotalsSettings = Pick<Session, 'machineKind' | 'profileMaxHr' | 'profileWeightKg'>;
@@ -32,6 +33,8 @@ export interface TotalsAccumulator {
   sampleCount: number;
   lastSample?: Sample;
   movingDurationS: number;
+  /** The length of the current run of samples that report neither movement nor a standstill. */
+  silentDurationS: number;
   estimatedDistanceM: number;
   estimatedKcal: number;
   powerW: RunningMean;
@@ -46,6 +49,7 @@ const EMPTY_MEAN: RunningMean = { sum: 0, count: 0 };
 export const EMPTY_ACCUMULATOR: TotalsAccumulator = {
   sampleCount: 0,
   movingDurationS: 0,
+  silentDurationS: 0,
   estimatedDistanceM: 0,
   estimatedKcal: 0,
   powerW: EMPTY_MEAN,
@@ -59,13 +63,19 @@ export function accumulateSample(
   sample: Sample,
   { machineKind, profileMaxHr, profileWeightKg }: TotalsSettings,
 ): TotalsAccumulator {
-  const { hr } = sample;
-  const isMovingSecond = !isStandstill(sample, accumulator.lastSample);
+  const { hr, speedKmh } = sample;
+  // A second of a link gap has no metrics, and only its distance shows the movement.
+  const distanceIncreaseM = getDistanceIncreaseM(accumulator.lastSample, sample);
+  const isMovingSecond = hasMovementMetric(sample) ? isMoving(sample) : distanceIncreaseM > 0;
+  const movingS = isMovingSecond ? 1 + countSilentMovingSeconds(accumulator, sample) : 0;
+  const isSilent = !isMovingSecond && !hasMovementMetric(sample);
+  const speedMPerS = speedKmh === undefined ? distanceIncreaseM : speedKmh / 3.6;
   return {
     sampleCount: accumulator.sampleCount + 1,
     lastSample: sample,
-    movingDurationS: accumulator.movingDurationS + (isMovingSecond ? 1 : 0),
-    estimatedDistanceM: accumulator.estimatedDistanceM + (sample.speedKmh ?? 0) / 3.6,
+    movingDurationS: accumulator.movingDurationS + movingS,
+    silentDurationS: isSilent ? accumulator.silentDurationS + 1 : 0,
+    estimatedDistanceM: accumulator.estimatedDistanceM + speedMPerS,
     estimatedKcal:
       accumulator.estimatedKcal + estimateKcalPerSecond(sample, machineKind, profileWeightKg),
     powerW: isMovingSecond ? addToMean(accumulator.powerW, sample.powerW) : accumulator.powerW,
@@ -117,10 +127,22 @@ export function calculateSessionTotals(
   });
 }
 
-/** A second of a link gap has no metrics, and only its distance shows the movement. */
-function isStandstill(sample: Sample, previousSample: Sample | undefined): boolean {
-  if (hasMovementMetric(sample)) return !isMoving(sample);
-  return (sample.distanceM ?? 0) <= (previousSample?.distanceM ?? 0);
+/** Rounded, so that the floating-point error of a unit correction does not count as movement. */
+function getDistanceIncreaseM(previousSample: Sample | undefined, sample: Sample): number {
+  return Math.max(0, roundToDigits((sample.distanceM ?? 0) - (previousSample?.distanceM ?? 0), 6));
+}
+
+/** Silence is a rest or lost packets. The distance across it shows how long the user moved. */
+function countSilentMovingSeconds(accumulator: TotalsAccumulator, nextSample: Sample): number {
+  const { silentDurationS, movingDurationS, estimatedDistanceM, lastSample } = accumulator;
+  if (silentDurationS === 0 || estimatedDistanceM === 0) return 0;
+  const speedMPerS = Math.max(
+    estimatedDistanceM / movingDurationS,
+    (nextSample.speedKmh ?? 0) / 3.6,
+  );
+  const durationS = Math.round(getDistanceIncreaseM(lastSample, nextSample) / speedMPerS);
+  // The first seconds of the silence had held values, and are counted already.
+  return clampNumber(durationS - HOLD_DURATION_MS / 1000, 0, silentDurationS);
 }
 
 function addZoneSecond(

@@ -32,7 +32,7 @@ interface Batch {
   pauseEvents: RecorderEvent[];
 }
 
-/** Runs the state machine of one session: it supplies the time, and stores and reports the output. */
+/** Runs the state machine of one session on the clock, and stores and reports its output. */
 export class Recording {
   private readonly writer: SessionWriter;
   private state: RecordingState;

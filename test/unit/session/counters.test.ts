@@ -33,6 +33,18 @@ describe('counters', () => {
     });
   });
 
+  it.each([
+    ['lost packets', 300],
+    ['a rest', 150],
+  ])('keeps the average speed across 20 s of silence caused by %s', (_description, distanceM) => {
+    const driver = new SessionDriver();
+    driver.sendReadings(11, (index) => ({ ...MOVING, distanceM: index * 10 }));
+    driver.advanceClock(19_000);
+    driver.sendReadings(1, { ...MOVING, distanceM });
+    driver.sendReading({ ...MOVING, distanceM: distanceM + 10 });
+    expect(driver.session.avgSpeedKmh).toBeCloseTo(36);
+  });
+
   it('leaves out increases during a pause', () => {
     const driver = new SessionDriver();
     driver.sendReadings(3, (index) => ({ ...MOVING, distanceM: index * 10 }));
@@ -97,6 +109,16 @@ describe('speed unit correction', () => {
     driver.sendReadings(36, (index) => ({ speedKmh: 5, distanceM: index }));
     driver.sendEvent({ type: 'setSpeedUnit', speedUnit: 'mph' });
     driver.sendReadings(36, { speedKmh: SPEED_KMH_AT_5_MPH });
+    expect(driver.session.distanceM).toBeCloseTo(160.93);
+  });
+
+  it('converts the distance of a link gap, which has no speed', () => {
+    const driver = new SessionDriver('treadmill');
+    driver.sendReading({ speedKmh: 9, distanceM: 0 });
+    driver.sendEvent({ type: 'disconnected' });
+    driver.advanceClock(40_000);
+    driver.sendReading({ speedKmh: 9, distanceM: 100 });
+    driver.sendEvent({ type: 'setSpeedUnit', speedUnit: 'mph' });
     expect(driver.session.distanceM).toBeCloseTo(160.93);
   });
 

@@ -31,7 +31,7 @@ async function startScriptedSession(kind: 'rower' | 'bike') {
 }
 
 // https://github.com/cagnulein/qdomyos-zwift/issues/4986
-it('saves the distance counter and its speed when a rower reports a contradicting pace', async () => {
+it('prefers the distance counter of a rower to a pace that contradicts it', async () => {
   const { sendPackets, getLiveSession, recorder } = await startScriptedSession('rower');
   await sendPackets(61, (index) => ({
     distanceM: Math.floor((index * 200) / 60),
