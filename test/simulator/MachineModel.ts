@@ -3,8 +3,7 @@ import type { Clock } from '../../utils/clock';
 import { clampNumber } from '../../utils/numbers';
 import { MACHINE_PROFILES } from './machineProfiles';
 
-export const DEFAULT_EFFORT = 0.5;
-
+const DEFAULT_EFFORT = 0.5;
 const BELT_ACCELERATION_KMH_PER_S = 1;
 const BELT_DECELERATION_KMH_PER_S = 2;
 const INITIAL_RESISTANCE_FRACTION = 0.25;
@@ -92,6 +91,10 @@ export class MachineModel {
     this.advanceToCurrentTime();
     this.isStarted = isRunning;
     if (!isRunning) this.targets.speedKmh = 0;
+  }
+
+  getEffort(): number {
+    return this.effort;
   }
 
   setEffort(effort: number): void {

@@ -41,10 +41,14 @@ export class SimulatedBleTransport implements BleTransport {
   /** Each function settles its connection attempt if the outcome is known by now. */
   private readonly pendingAttempts = new Set<() => void>();
   private readonly activeScans = new Set<() => void>();
-  private adapterState: AdapterState = 'on';
+  private currentAdapterState: AdapterState = 'on';
 
   constructor(private readonly clock: Clock) {
     this.user = new SimulatedUser(clock);
+  }
+
+  get adapterState(): AdapterState {
+    return this.currentAdapterState;
   }
 
   addMachine(kind: MachineKind, options: MachineOptions = {}): SimulatedMachine {
@@ -77,7 +81,7 @@ export class SimulatedBleTransport implements BleTransport {
 
   /** Any state but `on` drops every link and rejects every pending connection attempt. */
   setAdapterState(state: AdapterState): void {
-    this.adapterState = state;
+    this.currentAdapterState = state;
     this.adapterStates.emit(state);
     if (state !== 'on') this.dropAllLinks();
     this.settlePendingAttempts();

@@ -21,6 +21,10 @@ export abstract class SimulatedEquipment extends SimulatedDevice {
     return this.model.getMetrics();
   }
 
+  getEffort(): number {
+    return this.model.getEffort();
+  }
+
   /** From 0 (standstill) to 1 (sprint). It undoes `setMetrics`, and does not affect a belt. */
   setEffort(effort: number): void {
     this.model.setEffort(effort);

@@ -29,6 +29,8 @@ export type ReceivedCommand = ControlRequest & {
   receivedAtMs: number;
   /** The true speed when the command arrived. */
   speedKmh: number;
+  /** The true speed target when the command arrived, which is 0 on a stopped belt. */
+  targetSpeedKmh: number;
   /** Absent until `responseDelayMs` has passed. */
   result?: ControlResult;
 };
@@ -72,6 +74,7 @@ export class ControlPoint {
       bytes: [...bytes],
       receivedAtMs: clock.getTimeMs(),
       speedKmh: model.getMetrics().speedKmh,
+      targetSpeedKmh: model.getTarget('speedKmh'),
     };
     this.commands.push(command);
     this.pendingCommand = command;
