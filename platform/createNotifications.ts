@@ -5,10 +5,14 @@ import { TaskQueue } from '../utils/TaskQueue';
 
 export interface NotificationsLibrary extends Pick<
   typeof ExpoNotifications,
-  'setNotificationChannelAsync' | 'scheduleNotificationAsync' | 'dismissNotificationAsync'
+  'scheduleNotificationAsync' | 'dismissNotificationAsync'
 > {
   AndroidImportance: { HIGH: number };
   requestPermissionsAsync(): Promise<{ granted: boolean }>;
+  setNotificationChannelAsync(
+    channelId: string,
+    channel: { name: string; importance: number },
+  ): Promise<unknown>;
 }
 
 const CHANNEL_ID = 'workout-alerts';
