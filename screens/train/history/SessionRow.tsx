@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { DeviceIcon } from '../../../components/DeviceIcon';
+import { ListRow } from '../../../components/ListRow';
+import type { Session } from '../../../domain/session/types';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { formatDuration } from '../../../utils/Formatter';
+import { joinDetails } from '../joinDetails';
+import { describeMainTotal, formatSessionStart } from '../metricDisplay';
+
+/** Opens the summary of `session`. */
+export function SessionRow({
+  session,
+  ...accessibilityProps
+}: { session: Session } & AccessibilityProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+
+  const title = t(`deviceKinds.${session.machineKind}`);
+  const start = formatSessionStart(formatter, session);
+  const duration = formatDuration(session.durationS);
+  const total = describeMainTotal(formatter, session);
+
+  return (
+    <ListRow
+      {...accessibilityProps}
+      aria-label={joinDetails([title, start, duration, total.text], ', ')}
+      title={title}
+      subtitle={start}
+      leading={<DeviceIcon kind={session.machineKind} />}
+      trailing={
+        <View style={styles.totals}>
+          <AppText variant="strong">{duration}</AppText>
+          <AppText variant="label" tone="secondaryText">
+            {total.text}
+          </AppText>
+        </View>
+      }
+      onPress={() => navigation.navigate('SessionSummary', { sessionId: session.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import type { ChartAxis } from '../../../components/charts/axes';
+import { EmptyState } from '../../../components/EmptyState';
+import { SPACING } from '../../../context/theme';
+import type { InstantMetric } from '../../../domain/session/types';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useLiveSession } from '../../../hooks/useLiveSession';
+import type { LiveSession } from '../../../services/session/types';
+import { formatDuration } from '../../../utils/Formatter';
+import { getChartMetric, MetricChart } from '../MetricChart';
+import { describeMetric } from '../metricDisplay';
+
+const DIAGRAM_METRICS = ['speedKmh', 'powerW', 'cadence', 'hr'] as const;
+const WINDOW_S = 120;
+
+export function DiagramView(): ReactElement | null {
+  const { t } = useTranslation();
+  const live = useLiveSession((liveSession) => liveSession);
+  if (!live) return null;
+
+  const metrics = DIAGRAM_METRICS.filter((metric) => live.reportedMetrics.includes(metric));
+  if (metrics.length === 0)
+    return (
+      <EmptyState
+        icon="pulse"
+        title={t('live.diagram.emptyTitle')}
+        message={t('live.diagram.emptyMessage')}
+      />
+    );
+  return (
+    <View style={styles.list}>
+      {metrics.map((metric) => (
+        <DiagramCard key={metric} metric={metric} live={live} />
+      ))}
+    </View>
+  );
+}
+
+function DiagramCard({ metric, live }: { metric: InstantMetric; live: LiveSession }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const {
+    recentSamples,
+    metrics,
+    session: { machineKind },
+  } = live;
+  const chartMetric = getChartMetric(metric, machineKind);
+  const { label, value, unit, text } = describeMetric(
+    formatter,
+    machineKind,
+    chartMetric,
+    metrics[metric],
+  );
+  const xAxis: ChartAxis = {
+    domain: [-WINDOW_S, 0],
+    ticks: [
+      { value: -WINDOW_S, label: `−${formatDuration(WINDOW_S)}` },
+      { value: -WINDOW_S / 2, label: `−${formatDuration(WINDOW_S / 2)}` },
+      { value: 0, label: t('live.diagram.now') },
+    ],
+  };
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.chart}>
+        <AppText aria-hidden variant="strong">
+          {label}
+        </AppText>
+        <MetricChart
+          metric={metric}
+          machineKind={machineKind}
+          points={recentSamples.map((sample, index) => ({
+            x: index + 1 - recentSamples.length,
+            y: sample[metric],
+          }))}
+          durationS={recentSamples.length}
+          xAxis={xAxis}
+          height={96}
+          tickCount={2}
+          isLastPointMarked={metrics[metric] !== undefined}
+        />
+      </View>
+      <View accessible role="group" aria-label={`${label}: ${text}`} style={styles.value}>
+        <AppText variant="liveValue">{value}</AppText>
+        <AppText variant="label" tone="secondaryText" maxFontSizeMultiplier={1.15}>
+          {unit}
+        </AppText>
+        {metric === 'speedKmh' && machineKind === 'treadmill' && (
+          <AppText variant="label" maxFontSizeMultiplier={1.15} style={styles.pace}>
+            {formatter.formatPace(metrics.speedKmh, machineKind).text}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+    paddingRight: SPACING.sm,
+  },
+  chart: { flex: 1, gap: 2 },
+  value: { minWidth: 84, alignItems: 'center' },
+  pace: { marginTop: SPACING.xs, fontWeight: '700', fontVariant: ['tabular-nums'] },
+});
