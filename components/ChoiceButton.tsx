@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const TICK_SIZE = 16;
+
 interface ChoiceButtonProps {
   label: string;
   accessibilityLabel?: string;
@@ -46,11 +48,11 @@ export function ChoiceButton({
         variant="label"
         tone={isSelected ? 'onPrimary' : 'text'}
         isCentered
-        style={styles.label}
+        style={[styles.label, !isSelected && shape === 'block' && styles.labelWithoutTick]}
       >
         {label}
       </AppText>
-      {isSelected && <Icon name="checkmark" size={16} color={colors.onPrimary} />}
+      {isSelected && <Icon name="checkmark" size={TICK_SIZE} color={colors.onPrimary} />}
     </Touchable>
   );
 }
@@ -66,7 +68,9 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderWidth: 1,
   },
-  block: { flexGrow: 1, borderRadius: RADIUS.choice, paddingHorizontal: SPACING.sm },
+  block: { flexGrow: 1, borderRadius: RADIUS.choice, paddingHorizontal: SPACING.xs },
   pill: { borderRadius: SIZE.touchTarget / 2, paddingHorizontal: SPACING.lg },
   label: { flexShrink: 1, fontWeight: '700' },
+  // Reserves the tick's width, so that a selection does not resize the buttons of a row.
+  labelWithoutTick: { marginHorizontal: (TICK_SIZE + SPACING.xs) / 2 },
 });

@@ -11,6 +11,8 @@ export interface ScreenHeaderProps {
   title: string;
   titleVariant?: 'title' | 'wordmark';
   hasBackButton?: boolean;
+  /** For a screen without a back button. */
+  leadingAction?: IconButtonProps;
   headerAction?: IconButtonProps;
 }
 
@@ -18,6 +20,7 @@ export function ScreenHeader({
   title,
   titleVariant = 'title',
   hasBackButton = false,
+  leadingAction,
   headerAction,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +28,7 @@ export function ScreenHeader({
   return (
     <View style={styles.header}>
       <View style={styles.side}>
+        {leadingAction && <IconButton {...leadingAction} />}
         {hasBackButton && (
           <IconButton
             icon="arrow-back"

@@ -39,7 +39,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           onPress={onClose}
           style={[styles.fill, { minHeight: insets.top + SIZE.touchTarget }]}
         />
-        <View style={[styles.panel, { backgroundColor: colors.background }]}>
+        <View
+          style={[styles.panel, { backgroundColor: colors.background, borderColor: colors.track }]}
+        >
           <View style={styles.header}>
             <AppText variant="sectionTitle" role="heading" style={styles.fill}>
               {title}
@@ -60,7 +62,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.pill, borderTopRightRadius: RADIUS.pill },
+  panel: {
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.pill,
+    borderTopRightRadius: RADIUS.pill,
+  },
   header: {
     ...CONTENT_COLUMN,
     flexDirection: 'row',

@@ -1,4 +1,5 @@
 import { createForegroundService } from '../platform/createForegroundService';
+import { createHealthStore } from '../platform/createHealthStore';
 import { createNotifications } from '../platform/createNotifications';
 import { createScreenWakeLock } from '../platform/createScreenWakeLock';
 import { createSpeech } from '../platform/createSpeech';
@@ -7,7 +8,9 @@ import { SimulatedBleTransport } from '../test/simulator/SimulatedBleTransport';
 import type { Clock } from '../utils/clock';
 import { FakeBackgroundActions } from './fakes/FakeBackgroundActions';
 import { FakeBluetoothAccess } from './fakes/FakeBluetoothAccess';
+import { FakeDatePicker } from './fakes/FakeDatePicker';
 import { FakeDialogs } from './fakes/FakeDialogs';
+import { FakeHealthConnect } from './fakes/FakeHealthConnect';
 import { FakeKeepAwake } from './fakes/FakeKeepAwake';
 import { FakeNotifications } from './fakes/FakeNotifications';
 import { FakeSpeech } from './fakes/FakeSpeech';
@@ -18,6 +21,8 @@ export interface StandIns extends Pick<
   | 'foregroundService'
   | 'notifications'
   | 'screenWakeLock'
+  | 'healthStore'
+  | 'DatePicker'
   | 'speech'
   | 'showConfirmation'
   | 'loadSocialSignIns'
@@ -32,6 +37,7 @@ export interface StandIns extends Pick<
     notifications: FakeNotifications;
     keepAwake: FakeKeepAwake;
     speech: FakeSpeech;
+    healthConnect: FakeHealthConnect;
   };
 }
 
@@ -43,6 +49,7 @@ export function createStandIns(clock: Clock): StandIns {
     notifications: new FakeNotifications(),
     keepAwake: new FakeKeepAwake(),
     speech: new FakeSpeech(),
+    healthConnect: new FakeHealthConnect(clock),
   };
   return {
     bleTransport,
@@ -53,6 +60,8 @@ export function createStandIns(clock: Clock): StandIns {
     notifications: createNotifications(libraries.notifications),
     screenWakeLock: createScreenWakeLock(libraries.keepAwake),
     speech: createSpeech(libraries.speech),
+    healthStore: createHealthStore(libraries.healthConnect, libraries.healthConnect.environment),
+    DatePicker: FakeDatePicker,
     showConfirmation: dialogs.showConfirmation,
     loadSocialSignIns: async () => [],
     setNativeAppearance: () => undefined,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import type { AppServices } from '../services/createServices';
 import type { StandIns } from './createStandIns';
+import { loadSampleData } from './sampleData/loadSampleData';
 import { TEST_EMAIL } from './testLogin';
 
 const emailCodesSchema = z.array(z.object({ email: z.string(), code: z.string() }));
@@ -13,6 +14,7 @@ export interface DevTools {
   listEmailCodes: () => Promise<z.infer<typeof emailCodesSchema>>;
   /** Signs in through the real email flow. */
   signInTestUser: (email?: string) => Promise<void>;
+  loadSampleData: () => Promise<void>;
 }
 
 export function createDevTools(services: AppServices, standIns: StandIns): DevTools {
@@ -30,5 +32,11 @@ export function createDevTools(services: AppServices, standIns: StandIns): DevTo
     await services.accountManager.signIn({ provider: 'email', ...message });
   }
 
-  return { services, standIns, listEmailCodes, signInTestUser };
+  return {
+    services,
+    standIns,
+    listEmailCodes,
+    signInTestUser,
+    loadSampleData: () => loadSampleData({ services, standIns }),
+  };
 }

@@ -12,6 +12,8 @@ import type { ForegroundService, Notifications, ScreenWakeLock } from './backgro
 import type { BluetoothAccess } from './devices/BluetoothAccess';
 import type { Haptics, ShowConfirmation } from './feedback';
 import type { FileExchange } from './files';
+import type { HealthStore } from './health/HealthStore';
+import type { DatePicker } from './progress/DatePicker';
 import type { Speech } from './voice/VoiceCues';
 
 /** Everything that differs between a phone, the dev entry point and a test. */
@@ -36,6 +38,9 @@ export interface AppDependencies extends Pick<AccountContext, 'clock' | 'createI
   notifications: Notifications;
   screenWakeLock: ScreenWakeLock;
 
+  healthStore: HealthStore;
+
+  DatePicker: DatePicker;
   speech: Speech;
   showConfirmation: ShowConfirmation;
   haptics: Haptics;

@@ -67,6 +67,7 @@ export async function createAccountServices(
     ...context,
     accountStorage,
     backendClient,
+    getPreferenceOverrides: () => preferences.getOverrides(),
   });
   context.sessionChanges.subscribe(context.refreshLocalQueries);
 

@@ -17,11 +17,12 @@ import { useCurrentYear, useProfileForm } from './useProfileForm';
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { profileSync } = useAccountServices();
+  const { profileSync, weightLog, calendar } = useAccountServices();
   const currentYear = useCurrentYear();
   const form = useProfileForm({ units: useServices().deviceLocale.units });
   const save = useLocalMutation(async (profile: Profile) => {
     await profileSync.createProfile(profile);
+    await weightLog.saveWeight(calendar.store.getState().today, profile.weightKg);
   });
   const submitForm = form.handleSubmit((profile) => save.mutate(profile));
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -19,7 +20,12 @@ interface PermissionRequest {
 
 function usePermissionRequests(): PermissionRequest[] {
   const { bluetoothAccess, notifications } = useServices();
-  return [
+  const { healthSync } = useAccountServices();
+  const hasHealthConnect = useStore(
+    healthSync.store,
+    (state) => state.access?.availability === 'available',
+  );
+  const requests: PermissionRequest[] = [
     {
       name: 'bluetooth',
       icon: 'bluetooth',
@@ -30,7 +36,13 @@ function usePermissionRequests(): PermissionRequest[] {
       icon: 'notifications-outline',
       requestPermission: () => notifications.requestPermission(),
     },
+    {
+      name: 'healthConnect',
+      icon: 'heart-outline',
+      requestPermission: () => healthSync.requestPermissions(),
+    },
   ];
+  return requests.filter(({ name }) => name !== 'healthConnect' || hasHealthConnect);
 }
 
 export function PermissionsScreen(): ReactElement | null {

@@ -17,13 +17,16 @@ interface ProfileEditor {
 /** A form on the stored profile that saves the edited fields and asks before it discards them. */
 export function useProfileEditor(): ProfileEditor {
   const { t } = useTranslation();
-  const { updateProfile } = useAccountServices();
+  const { updateProfile, weightLog, calendar } = useAccountServices();
   const form = useProfileForm(useProfile());
   const { dirtyFields, isDirty } = form.formState;
   useDiscardGuard(isDirty);
 
   const save = useLocalMutation(async (changes: Partial<Profile>) => {
     await updateProfile(changes);
+    if (changes.weightKg !== undefined) {
+      await weightLog.saveWeight(calendar.store.getState().today, changes.weightKg);
+    }
     form.reset(form.getValues());
     Toast.show({ type: 'success', text1: t('profile.saved') });
   });

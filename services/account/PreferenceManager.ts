@@ -23,6 +23,10 @@ export class PreferenceManager {
     this.store.setState({ ...this.defaults, ...this.overrides });
   }
 
+  getOverrides(): Partial<Preferences> {
+    return this.overrides;
+  }
+
   async updatePreferences(changes: Partial<Preferences>): Promise<void> {
     this.overrides = { ...this.overrides, ...changes };
     this.store.setState(changes);

@@ -14,7 +14,11 @@ for (const method of ['error', 'warn']) {
   console[method] = (...values) => consoleMessages.push(require('node:util').format(...values));
 }
 
+// Jest loads the precompiled ReanimatedSwipeable, whose callbacks the worklets plugin does not
+// recognise. Metro loads its source.
+const SWIPEABLE_WARNING = 'Some of the callbacks in the gesture are worklets';
+
 afterEach(() => {
-  const [firstMessage] = consoleMessages.splice(0);
+  const firstMessage = consoleMessages.splice(0).find((text) => !text.includes(SWIPEABLE_WARNING));
   if (firstMessage !== undefined) throw new Error(`unexpected console output: ${firstMessage}`);
 });

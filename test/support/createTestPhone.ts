@@ -10,6 +10,8 @@ import { createStandIns } from '../../dev/createStandIns';
 import { createFakeSecureStore } from '../../dev/fakes/createFakeSecureStore';
 import { FakeAuth } from '../../dev/fakes/FakeAuth';
 import { FAKE_BACKEND_URL, FakeBackend } from '../../dev/fakes/FakeBackend';
+import { FakeCoach } from '../../dev/fakes/FakeCoach';
+import { FakeVideos } from '../../dev/fakes/FakeVideos';
 import type { DeviceLocale } from '../../domain/localeDefaults';
 import { createTokenStore } from '../../platform/createTokenStore';
 import { systemClock } from '../../platform/systemClock';
@@ -46,16 +48,20 @@ export function createTestPhone() {
     directory,
     connections,
     openDatabase: async (name: string) => {
-      const connection = openSqliteConnection(path.join(directory, name));
+      const connection = openSqliteConnection(
+        name === ':memory:' ? name : path.join(directory, name),
+      );
       connections.push(connection);
       return connection;
     },
     deleteDatabase: async (name: string) => rmSync(path.join(directory, name)),
     keyValueStorage,
     tokenStore: createTokenStore(createFakeSecureStore(new MemoryStorage())),
-    fileExchange: new FakeFileExchange(),
+    fileExchange: new FakeFileExchange(directory),
     backend,
     auth: new FakeAuth(backend),
+    coach: new FakeCoach(backend, systemClock),
+    videos: new FakeVideos(backend),
     httpClient,
     authClient: createAuthClient(httpClient),
     haptics: { playHaptic: jest.fn() },

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 
 import { App } from '../../App';
@@ -6,6 +7,10 @@ import { DialogHost } from '../../dev/fakes/DialogHost';
 import type { AppServices } from '../../services/createServices';
 import type { TestPhone } from './createTestPhone';
 import { launchSignedIn, type LaunchOptions } from './launchServices';
+
+// Fake timers delay react-query's `setTimeout(0)` by 1 ms when another timer causes it.
+notifyManager.setScheduler(queueMicrotask);
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 /** A render can start a query whose result causes another render, so the work takes rounds. */
 const FLUSH_ROUND_COUNT = 4;
@@ -22,6 +27,7 @@ export async function advanceTime(durationMs: number): Promise<void> {
 export async function runAction(action: () => unknown): Promise<void> {
   await act(async () => {
     await action();
+    await jest.advanceTimersByTimeAsync(0);
   });
   await advanceTime(0);
 }
