@@ -17,3 +17,7 @@ export const ALLERGEN_IDS = [
 ] as const;
 
 export type AllergenId = (typeof ALLERGEN_IDS)[number];
+
+export function isAllergenId(value: string): value is AllergenId {
+  return ALLERGEN_IDS.some((id) => id === value);
+}
