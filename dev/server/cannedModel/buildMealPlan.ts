@@ -1,7 +1,8 @@
 import { MEAL_TYPES, type Meal, type MealPlan } from '../../../api/schemas/coach';
+import { findMealPlanAllergens } from '../../../domain/coach/replyAllergens';
 import type { Language } from '../../../domain/preferences';
 import type { PromptData } from '../../../server/src/coach/buildPrompt';
-import type { Food, FoodGroup } from './foods';
+import type { FoodGroup } from './foods';
 import { RECIPES, type Recipe } from './recipes';
 
 const GROUPS_EXCLUDED_BY_PREFERENCE = new Map<string, FoodGroup[]>([
@@ -13,15 +14,11 @@ const GROUPS_EXCLUDED_BY_PREFERENCE = new Map<string, FoodGroup[]>([
   ['lowCarb', ['starch']],
 ]);
 
-function listExcludedTerms({ dietaryProfile, rejectedTerms = [] }: PromptData): string[] {
-  const { allergies = [], preferences = [] } = dietaryProfile ?? {};
-  const groups = preferences.flatMap((name) => GROUPS_EXCLUDED_BY_PREFERENCE.get(name) ?? []);
-  return [...allergies, ...rejectedTerms, ...groups];
-}
-
-function isExcluded({ en, de, es, groups }: Food, excludedTerms: string[]): boolean {
-  const description = [en, de, es, ...groups].join(' ').toLowerCase();
-  return excludedTerms.some((term) => description.includes(term.toLowerCase()));
+function suitsPreferences({ portions }: Recipe, preferences: string[]): boolean {
+  const excludedGroups = preferences.flatMap(
+    (name) => GROUPS_EXCLUDED_BY_PREFERENCE.get(name) ?? [],
+  );
+  return portions.every(({ food }) => !food.groups.some((group) => excludedGroups.includes(group)));
 }
 
 function convertToMeal({ mealType, name, portions, kcal }: Recipe, language: Language): Meal {
@@ -31,13 +28,19 @@ function convertToMeal({ mealType, name, portions, kcal }: Recipe, language: Lan
 }
 
 /** Takes the first recipe of each meal type that the dietary profile allows. */
-export function buildMealPlan(data: PromptData): MealPlan {
-  const excludedTerms = listExcludedTerms(data);
-  const allowedRecipes = RECIPES.filter(({ portions }) =>
-    portions.every(({ food }) => !isExcluded(food, excludedTerms)),
-  );
-  const recipes = MEAL_TYPES.flatMap(
-    (mealType) => allowedRecipes.find((recipe) => recipe.mealType === mealType) ?? [],
-  );
-  return { meals: recipes.map((recipe) => convertToMeal(recipe, data.language)) };
+export function buildMealPlan({
+  dietaryProfile,
+  rejectedTerms = [],
+  language,
+}: PromptData): MealPlan {
+  const { allergies = [], preferences = [] } = dietaryProfile ?? {};
+  const excludedFoods = [...allergies, ...rejectedTerms];
+  const allowedMeals = RECIPES.filter((recipe) => suitsPreferences(recipe, preferences))
+    .map((recipe) => convertToMeal(recipe, language))
+    .filter((meal) => findMealPlanAllergens({ meals: [meal] }, excludedFoods).length === 0);
+  return {
+    meals: MEAL_TYPES.flatMap(
+      (mealType) => allowedMeals.find((meal) => meal.mealType === mealType) ?? [],
+    ),
+  };
 }
