@@ -1,12 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_COLUMN, SIZE, SPACING } from '../context/theme';
+import { CONTENT_COLUMN, SPACING } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** The space below a focused input, for its error text and a button. */
+const KEYBOARD_CLEARANCE = 130;
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** False when `children` scroll themselves. They then get the full width and height. */
@@ -26,8 +29,9 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = isAboveTabBar ? 0 : insets.bottom;
+  // The tab bar includes the bottom inset.
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
 
   return (
     <View
@@ -39,7 +43,7 @@ export function Screen({
       {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={2 * SIZE.input}
+          bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={styles.content}
@@ -49,7 +53,14 @@ export function Screen({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: tabBarHeight ?? insets.bottom }}
+          style={{ backgroundColor: colors.background }}
+        >
+          <View style={styles.footer}>{footer}</View>
+        </KeyboardStickyView>
+      ) : null}
     </View>
   );
 }
