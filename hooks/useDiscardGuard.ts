@@ -3,19 +3,26 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
 
-/** Asks before the user leaves a screen that has unsaved changes. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+/** Returns a function that asks whether to discard unsaved changes. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showConfirmation } = useServices();
-
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    void showConfirmation({
+  return () =>
+    showConfirmation({
       title: t('common.discardChanges'),
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.keepEditing'),
       isDestructive: true,
-    }).then((isConfirmed) => {
+    });
+}
+
+/** Asks before the user leaves a screen that has unsaved changes. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    void confirmDiscard().then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });

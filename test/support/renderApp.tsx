@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { App } from '../../App';
 import { DialogHost } from '../../dev/fakes/DialogHost';
@@ -11,6 +12,9 @@ import { launchSignedIn, type LaunchOptions } from './launchServices';
 // Fake timers delay react-query's `setTimeout(0)` by 1 ms when another timer causes it.
 notifyManager.setScheduler(queueMicrotask);
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// The ScrollView mock has no native tag, which Reanimated needs to observe the scroll offset.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 /** A render can start a query whose result causes another render, so the work takes rounds. */
 const FLUSH_ROUND_COUNT = 4;
