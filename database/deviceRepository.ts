@@ -12,6 +12,7 @@ interface DeviceRow {
   resistance_format: Device['resistanceFormat'];
   command_speed_unit: Device['commandSpeedUnit'];
   data_speed_unit: Device['dataSpeedUnit'];
+  range_speed_unit: Device['rangeSpeedUnit'];
   is_data_speed_unit_confirmed: number;
   calibration_state: Device['calibrationState'];
   does_incline_change_speed: number;
@@ -30,6 +31,7 @@ function convertRow(row: DeviceRow): Device {
     resistanceFormat: row.resistance_format,
     commandSpeedUnit: row.command_speed_unit,
     dataSpeedUnit: row.data_speed_unit,
+    rangeSpeedUnit: row.range_speed_unit,
     isDataSpeedUnitConfirmed: row.is_data_speed_unit_confirmed === 1,
     calibrationState: row.calibration_state,
     doesInclineChangeSpeed: row.does_incline_change_speed === 1,
@@ -54,9 +56,10 @@ export async function saveDevice(executor: SqlExecutor, device: Device): Promise
   await executor.runStatement(
     `INSERT OR REPLACE INTO device (
        id, name, advertised_name, kind, is_kind_confirmed, protocol, supports_control,
-       resistance_format, command_speed_unit, data_speed_unit, is_data_speed_unit_confirmed,
-       calibration_state, does_incline_change_speed, last_connected_at_ms
-     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+       resistance_format, command_speed_unit, data_speed_unit, range_speed_unit,
+       is_data_speed_unit_confirmed, calibration_state, does_incline_change_speed,
+       last_connected_at_ms
+     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       device.id,
       device.name,
@@ -68,6 +71,7 @@ export async function saveDevice(executor: SqlExecutor, device: Device): Promise
       device.resistanceFormat,
       device.commandSpeedUnit,
       device.dataSpeedUnit,
+      device.rangeSpeedUnit,
       Number(device.isDataSpeedUnitConfirmed),
       device.calibrationState,
       Number(device.doesInclineChangeSpeed),

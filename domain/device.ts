@@ -28,6 +28,8 @@ export interface DeviceSettings {
   commandSpeedUnit: SpeedUnit;
   /** The unit in which the machine reports its speed. */
   dataSpeedUnit: SpeedUnit;
+  /** The unit of the machine's speed range, as the calibration measured it. */
+  rangeSpeedUnit: SpeedUnit;
   isDataSpeedUnitConfirmed: boolean;
   calibrationState: CalibrationState;
   /** True when the calibration's incline step changed the belt speed. */
@@ -49,6 +51,7 @@ export const DEFAULT_DEVICE_SETTINGS: Omit<DeviceSettings, 'name' | 'kind'> = {
   resistanceFormat: 'int16Tenths',
   commandSpeedUnit: 'kmh',
   dataSpeedUnit: 'kmh',
+  rangeSpeedUnit: 'kmh',
   isDataSpeedUnitConfirmed: false,
   calibrationState: 'uncalibrated',
   doesInclineChangeSpeed: false,

@@ -40,6 +40,8 @@ export type MachineSetting = 'speedKmh' | 'inclinePct' | 'resistance' | 'powerW'
 export interface MachineCapabilities {
   /** True when the machine has a control point, so that it can be started and stopped. */
   supportsControl: boolean;
+  /** True when the machine's own services show a belt, whatever kind the user chose. */
+  hasBelt: boolean;
   /** The settings that accept a target. Each has an entry in `ranges`. */
   controllableSettings: readonly MachineSetting[];
   /** The ranges as the machine reports them, also for settings that accept no target. */
@@ -48,6 +50,7 @@ export interface MachineCapabilities {
 
 export const READ_ONLY_CAPABILITIES: MachineCapabilities = {
   supportsControl: false,
+  hasBelt: false,
   controllableSettings: [],
   ranges: {},
 };

@@ -16,6 +16,8 @@ const COMMAND_TIMEOUT_MS = 3000;
 const REQUEST_CONTROL_TIMEOUT_MS = 500;
 /** A write fails until indications are enabled, and while the machine handles another request. */
 const WRITE_RETRY_INTERVAL_MS = 200;
+/** Timers stop on a locked iPhone, and a command that waited for one must not move a belt later. */
+const MAX_WRITE_DELAY_MS = REQUEST_CONTROL_TIMEOUT_MS + COMMAND_TIMEOUT_MS;
 
 const HALT_EVENT_TYPES: readonly MachineEvent['type'][] = [
   'stopped',
@@ -71,7 +73,12 @@ export class ControlPoint {
       return result;
     }
     const { haltCount } = this;
-    return this.queue.runTask(() => this.runCommand(bytes, () => this.haltCount !== haltCount));
+    const { clock } = this.options;
+    const requestedAtMs = clock.getTimeMs();
+    const isCancelled = (): boolean =>
+      this.haltCount !== haltCount ||
+      Math.abs(clock.getTimeMs() - requestedAtMs) > MAX_WRITE_DELAY_MS;
+    return this.queue.runTask(() => this.runCommand(bytes, isCancelled));
   }
 
   /** The response is ignored: some machines refuse or never answer it, and still accept commands. */

@@ -4,6 +4,7 @@ import type { BleConnection } from '../BleTransport';
 import { INT16, type IntegerType, isBitSet, readInteger, UINT8, UINT16, UINT32 } from '../bytes';
 import { CONTROL_POINT, MACHINE_FEATURE, SUPPORTED_RANGE } from '../characteristics';
 import { hasCharacteristic, readOptionalCharacteristic } from '../optionalCharacteristics';
+import { listFtmsSources } from './subscribeToMachineData';
 
 export interface SettingFormat {
   type: IntegerType;
@@ -75,5 +76,10 @@ export async function readCapabilities(
     ranges[setting] = { ...range, step: range.step > 0 ? range.step : defaultStep };
     if (supportsControl && isBitSet(targetFeatures, featureBit)) controllableSettings.push(setting);
   }
-  return { supportsControl, controllableSettings, ranges };
+  // Some ellipticals list Treadmill Data beside their own, but they accept no speed target.
+  const listedKinds = listFtmsSources(connection).map(({ machineKind }) => machineKind);
+  const hasBelt =
+    listedKinds.includes('treadmill') &&
+    (listedKinds.length === 1 || controllableSettings.includes('speedKmh'));
+  return { supportsControl, hasBelt, controllableSettings, ranges };
 }

@@ -10,6 +10,7 @@ CREATE TABLE device (
   resistance_format TEXT NOT NULL,
   command_speed_unit TEXT NOT NULL,
   data_speed_unit TEXT NOT NULL,
+  range_speed_unit TEXT NOT NULL,
   is_data_speed_unit_confirmed INTEGER NOT NULL,
   calibration_state TEXT NOT NULL,
   does_incline_change_speed INTEGER NOT NULL,

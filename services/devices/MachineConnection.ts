@@ -31,10 +31,10 @@ interface MachineConnectionOptions {
   store: StoreApi<ConnectionState>;
 }
 
-/** The speed safety rules exist only for treadmills, so no other kind accepts a speed target. */
+/** The speed safety rules exist only for belts, so no other machine accepts a speed target. */
 function selectCapabilities(link: MachineLink, machineKind: MachineKind): MachineCapabilities {
   const controllableSettings = link.capabilities.controllableSettings.filter(
-    (setting) => setting !== 'speedKmh' || machineKind === 'treadmill',
+    (setting) => setting !== 'speedKmh' || machineKind === 'treadmill' || link.capabilities.hasBelt,
   );
   return { ...link.capabilities, controllableSettings };
 }

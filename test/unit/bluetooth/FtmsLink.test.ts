@@ -21,6 +21,7 @@ describe('capabilities', () => {
     });
     expect(capabilities).toEqual({
       supportsControl: true,
+      hasBelt: true,
       controllableSettings: ['inclinePct'],
       ranges: {
         speedKmh: { min: 0.5, max: 20, step: 0.1 },

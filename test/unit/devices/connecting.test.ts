@@ -134,11 +134,11 @@ describe('machine kind', () => {
     },
   );
 
-  it('has no speed control after a treadmill is corrected to another kind', async () => {
+  it('still reports the belt of a treadmill that is labelled as another kind', async () => {
     const { manager, connectMachine, getState } = await createDeviceHarness();
     const { id } = await connectMachine('treadmill');
     await manager.updateDevice(id, { kind: 'bike', isKindConfirmed: true });
-    expect(getState().machine?.capabilities.controllableSettings).toEqual(['inclinePct']);
+    expect(getState().machine?.capabilities.hasBelt).toBe(true);
   });
 
   it('does not change during a session', async () => {
