@@ -1,3 +1,5 @@
+import { KM_PER_MILE } from '../../utils/units';
+import type { SpeedUnit } from '../device';
 import type { MachineSetting, ValueRange } from '../machine';
 
 export const MACHINE_SETTINGS: readonly MachineSetting[] = [
@@ -6,6 +8,10 @@ export const MACHINE_SETTINGS: readonly MachineSetting[] = [
   'resistance',
   'powerW',
 ];
+
+export const SPEED_UNITS: readonly SpeedUnit[] = ['kmh', 'mph'];
+
+export const KMH_PER_SPEED_UNIT: Record<SpeedUnit, number> = { kmh: 1, mph: KM_PER_MILE };
 
 export type SettingValues = Partial<Record<MachineSetting, number>>;
 

@@ -62,6 +62,9 @@ export function resolveTargets(
   if (thresholdPowerPct !== undefined && thresholdPowerW !== undefined) {
     values.powerW ??= (thresholdPowerW * thresholdPowerPct) / 100;
   }
+  // Most ellipticals have no incline, so beside a load it applies only if the machine has its range.
+  const hasLoad = (resistancePct ?? thresholdPowerPct ?? values.powerW) !== undefined;
+  if (hasLoad && ranges.inclinePct === undefined) values.inclinePct = undefined;
 
   const targets: ResolvedTargets = { effort: getSegmentEffort(segment) };
   for (const setting of MACHINE_SETTINGS) {

@@ -1,0 +1,63 @@
+import { hasControllableBelt } from '../../domain/control/availability';
+import { getElapsedMs } from '../../domain/control/elapsedTime';
+import {
+  getSteadyDurationMs,
+  NOISE_TOLERANCE,
+  type SettingReport,
+} from '../../domain/control/settingState';
+import type { ControlContext } from './types';
+
+/** A belt that keeps its speed for this long has ignored a stop, whatever it answered. */
+const DECELERATION_TIMEOUT_MS = 5000;
+
+/** Sends the stop command past the queue, and reports a stop that the machine does not confirm. */
+export class BeltStopper {
+  private stopSentAtMs?: number;
+
+  constructor(private readonly context: ControlContext) {
+    const { monitor } = context;
+    monitor.beltSpeedReports.subscribe((report) => this.checkDeceleration(report));
+    monitor.updates.subscribe(() => {
+      if (monitor.beltPhase !== 'stopping') this.endStop();
+    });
+  }
+
+  async stopBelt(): Promise<void> {
+    const { clock, monitor, recorder, sendCommand } = this.context;
+    if (!hasControllableBelt(monitor.machine)) return;
+    const speed = monitor.settings.speedKmh;
+    // A belt that is already slowing to a lower target has to fall below that target.
+    const speedBeforeKmh = Math.min(speed.report?.value ?? 0, speed.expectedValue ?? 0);
+
+    const pendingResult = sendCommand({ type: 'stop' });
+    this.stopSentAtMs = clock.getTimeMs();
+    monitor.recordStop();
+    recorder.pauseSession('machine');
+
+    const result = await pendingResult;
+    if (monitor.beltPhase === 'stationary') return;
+    const isSlowing = (speed.report?.value ?? Infinity) < speedBeforeKmh - NOISE_TOLERANCE;
+    monitor.isStopConfirmed ||= result === 'accepted' || isSlowing;
+    if (!monitor.isStopConfirmed) this.reportUnconfirmedStop();
+  }
+
+  private checkDeceleration(report: SettingReport): void {
+    if (this.stopSentAtMs === undefined || this.context.store.getState().isStopUnconfirmed) return;
+    const isOverdue =
+      getElapsedMs(this.stopSentAtMs, report.receivedAtMs) >= DECELERATION_TIMEOUT_MS;
+    if (isOverdue && getSteadyDurationMs(report) >= DECELERATION_TIMEOUT_MS) {
+      this.reportUnconfirmedStop();
+    }
+  }
+
+  private reportUnconfirmedStop(): void {
+    this.context.store.setState({ isStopUnconfirmed: true });
+    this.context.alerts.emit('stopUnconfirmed');
+  }
+
+  private endStop(): void {
+    const { store } = this.context;
+    this.stopSentAtMs = undefined;
+    if (store.getState().isStopUnconfirmed) store.setState({ isStopUnconfirmed: false });
+  }
+}

@@ -1,0 +1,126 @@
+import { getAutomaticRestriction, getManualRestriction } from '../../domain/control/availability';
+import { applySpeedLimit, convertToCommandUnit } from '../../domain/control/beltRules';
+import { hasApproachedTarget } from '../../domain/control/settingState';
+import { snapToRange } from '../../domain/control/valueRange';
+import type { MachineSetting } from '../../domain/machine';
+import type { OverspeedGuard } from './OverspeedGuard';
+import type { ControlContext } from './types';
+
+/** `beltStart` is the minimum speed, for a belt that accelerates past it after "Start belt". */
+type TargetSource = 'manual' | 'automatic' | 'beltStart';
+
+interface TargetRequest {
+  setting: MachineSetting;
+  value: number;
+  source: TargetSource;
+}
+
+type TargetQueueOptions = ControlContext & { guard: OverspeedGuard };
+
+/**
+ * Sends one target at a time, and keeps only the last request for each setting. The rules are
+ * checked again when a request leaves the queue, because the belt can have changed by then.
+ */
+export class TargetQueue {
+  private readonly requests = new Map<MachineSetting, TargetRequest>();
+  private isSending = false;
+  private interruptionCount = 0;
+
+  constructor(private readonly options: TargetQueueOptions) {
+    options.monitor.interruptions.subscribe(() => {
+      this.interruptionCount += 1;
+      this.dropRequests();
+    });
+  }
+
+  /** Returns the value that the setting has once the queue is empty. */
+  getRequestedValue(setting: MachineSetting): number | undefined {
+    return (
+      this.requests.get(setting)?.value ?? this.options.monitor.settings[setting].expectedValue
+    );
+  }
+
+  canSendTarget(setting: MachineSetting, source: TargetSource): boolean {
+    const { monitor, guard } = this.options;
+    const { machine } = monitor;
+    if (machine?.status !== 'connected') return false;
+    const getRestriction = source === 'manual' ? getManualRestriction : getAutomaticRestriction;
+    if (getRestriction(machine, setting) !== undefined) return false;
+
+    if (source === 'beltStart') return monitor.isBeltAccelerating;
+    const needsRunningBelt = monitor.hasBelt && (setting === 'speedKmh' || source === 'automatic');
+    return !needsRunningBelt || (monitor.canBeltAcceptSpeed && !guard.isSpeedMisread);
+  }
+
+  enqueueRequest(request: TargetRequest): void {
+    this.requests.set(request.setting, request);
+    if (!this.isSending) void this.drainQueue();
+    this.options.monitor.updates.emit();
+  }
+
+  /** Drops the request for `setting`, or all requests without it. */
+  dropRequests(setting?: MachineSetting): void {
+    if (setting === undefined) this.requests.clear();
+    else this.requests.delete(setting);
+    this.options.monitor.updates.emit();
+  }
+
+  private async drainQueue(): Promise<void> {
+    this.isSending = true;
+    // A Map iterator also visits the entries that are added during the loop.
+    for (const request of this.requests.values()) {
+      this.requests.delete(request.setting);
+      await this.sendRequest(request);
+      this.options.monitor.updates.emit();
+    }
+    this.isSending = false;
+  }
+
+  private async sendRequest({ setting, value, source }: TargetRequest): Promise<void> {
+    const { monitor, preferences } = this.options;
+    const { machine } = monitor;
+    const range = monitor.getRange(setting);
+    if (!machine || !range || !this.canSendTarget(setting, source)) return;
+    const targetValue = snapToRange(value, range);
+    if (setting !== 'speedKmh') return this.sendTarget(setting, targetValue, targetValue);
+
+    const speedKmh = applySpeedLimit(targetValue, {
+      currentKmh: monitor.settings.speedKmh.expectedValue ?? 0,
+      limitKmh: preferences.getState().speedLimitKmh,
+      range,
+    });
+    if (speedKmh === undefined) return;
+    const commandValue = convertToCommandUnit(speedKmh, machine.device.commandSpeedUnit, range);
+    return this.sendTarget(setting, speedKmh, commandValue);
+  }
+
+  /** `commandValue` is `value` in the unit that the machine reads. */
+  private async sendTarget(
+    setting: MachineSetting,
+    value: number,
+    commandValue: number,
+  ): Promise<void> {
+    const { monitor, guard, alerts, sendCommand } = this.options;
+    const { interruptionCount } = this;
+    const tracker = monitor.settings[setting];
+    const { report: reportBefore, confirmedValue: confirmedValueBefore } = tracker;
+    const cancelWatch = guard.watchCommand(setting, value);
+    const restoreTarget = tracker.applyCommand(value);
+
+    const result = await sendCommand({ type: 'setTarget', setting, value: commandValue });
+    const isChangeVisible =
+      hasApproachedTarget(value, reportBefore?.value, tracker.report?.value) ||
+      hasApproachedTarget(value, confirmedValueBefore, tracker.confirmedValue);
+    if (result === 'accepted' || (result === 'timeout' && isChangeVisible)) {
+      tracker.confirmedValue = value;
+      // A resistance level ends constant-power mode.
+      if (setting === 'resistance') monitor.settings.powerW.clearTarget();
+      return;
+    }
+
+    restoreTarget();
+    if (result === 'rejected') cancelWatch?.();
+    // A stop or a link loss cancels the command, which is not a refusal by the machine.
+    if (interruptionCount === this.interruptionCount) alerts.emit('commandRejected');
+  }
+}

@@ -1,0 +1,175 @@
+import { systemClock } from '../../../platform/systemClock';
+import { SuspendableClock } from '../../support/SuspendableClock';
+import {
+  advanceSeconds,
+  listCommandTypes,
+  listTargets,
+  runWithoutStatus,
+  startRun,
+  startWorkout,
+  type Workout,
+} from './createControlHarness';
+
+describe('a stationary belt', () => {
+  it.each<[string, (workout: Workout) => void]>([
+    ['connect', () => undefined],
+    [
+      'resume',
+      ({ recorder }) => {
+        recorder.pauseSession('user');
+        recorder.resumeSession();
+      },
+    ],
+    ['reconnect', ({ machine }) => machine.dropLink()],
+    [
+      'a tap on the speed stepper',
+      ({ machineController }) => machineController.stepSetting('speedKmh', 1),
+    ],
+    [
+      'a segment with program speed enabled',
+      ({ machineController }) => machineController.setProgramSpeedEnabled(true),
+    ],
+    ['"Hold my zone"', ({ zoneHold }) => zoneHold.setZone(4)],
+  ])('receives no command on %s', async (_name, runAction) => {
+    const segment = { durationS: 5, role: 'work', speedKmh: 8, inclinePct: 3 } as const;
+    const workout = await startWorkout('treadmill', {
+      segments: [segment, segment],
+      machine: { measuresHeartRate: true },
+    });
+    runAction(workout);
+    await advanceSeconds(25);
+    expect(listCommandTypes(workout.machine)).toEqual([]);
+  });
+
+  it('receives no speed while the last packet is older than 1.5 s', async () => {
+    const { machine, machineController, alerts } = await startRun(6);
+    machine.isSilent = true;
+    await advanceSeconds(1.6);
+    machineController.stepSetting('speedKmh', 1);
+    await advanceSeconds(0);
+    expect(listCommandTypes(machine)).toEqual([]);
+    expect(alerts).toEqual(['speedUnavailable']);
+  });
+
+  it('receives no speed while it decelerates after an unreported console stop', async () => {
+    const { machine, machineController } = await startRun(10);
+    runWithoutStatus(machine, () => machine.pressStop());
+    await advanceSeconds(1);
+    machineController.stepSetting('speedKmh', 1);
+    await advanceSeconds(0);
+    expect(listCommandTypes(machine)).toEqual([]);
+  });
+});
+
+describe('startBelt', () => {
+  it('counts down for 3 s before the start command', async () => {
+    const { machine, machineController, getControlState } = await startWorkout('treadmill');
+    machineController.startBelt();
+    for (const countdownS of [3, 2, 1]) {
+      expect(getControlState().countdownS).toBe(countdownS);
+      expect(machine.commands).toEqual([]);
+      await advanceSeconds(1);
+    }
+    expect(listCommandTypes(machine)).toEqual(['start']);
+    expect(getControlState()).toMatchObject({ countdownS: undefined, isBeltMoving: true });
+  });
+
+  it('starts at the minimum speed after a faster run', async () => {
+    const { machine, machineController } = await startRun(10);
+    await machineController.stopBelt();
+    await advanceSeconds(6);
+    machineController.startBelt();
+    await advanceSeconds(20);
+    expect(machine.getMetrics().speedKmh).toBe(1);
+  });
+
+  it('sets the minimum speed on a belt that resumes at its previous speed', async () => {
+    const { machine, machineController } = await startWorkout('treadmill');
+    machineController.startBelt();
+    await advanceSeconds(3);
+    machine.setConsoleTarget('speedKmh', 10);
+    await advanceSeconds(15);
+    expect(listTargets(machine, 'speedKmh')).toEqual([1]);
+    expect(machine.getMetrics().speedKmh).toBe(1);
+  });
+
+  it.each<[string, (workout: Workout) => unknown]>([
+    ['Cancel', ({ machineController }) => machineController.cancelCountdown()],
+    ['Pause', ({ workoutControls }) => workoutControls.pauseWorkout()],
+    ['End', ({ workoutControls }) => workoutControls.endWorkout()],
+    ['a console stop', ({ machine }) => machine.pressStop()],
+    ['a console start', ({ machine }) => machine.pressStart()],
+    ['the safety key', ({ machine }) => machine.removeSafetyKey()],
+    ['a link loss', ({ machine }) => machine.dropLink()],
+    ['leaving the foreground', ({ appState }) => appState.setState({ isForeground: false })],
+  ])('cancels the countdown on %s', async (_name, runAction) => {
+    const workout = await startWorkout('treadmill');
+    workout.machineController.startBelt();
+    await advanceSeconds(2.9);
+    await runAction(workout);
+    await advanceSeconds(10);
+    expect(listCommandTypes(workout.machine)).not.toContain('start');
+    expect(workout.getControlState().countdownS).toBeUndefined();
+  });
+
+  it.each([
+    ['during the countdown', 2.5],
+    ['during an unanswered Request Control', 3.2],
+  ])('sends no late start when timers are suspended %s', async (_name, delayS) => {
+    const clock = new SuspendableClock();
+    const { machine, machineController } = await startWorkout('treadmill', {
+      clock,
+      deviceClock: systemClock,
+      machine: { answersCommands: false },
+    });
+    machineController.startBelt();
+    await advanceSeconds(delayS);
+    clock.suspendTimers();
+    await advanceSeconds(20);
+    clock.resumeTimers();
+    await advanceSeconds(10);
+    expect(listCommandTypes(machine)).toEqual([]);
+  });
+
+  it('sends one start for two taps', async () => {
+    const { machine, machineController } = await startWorkout('treadmill');
+    machineController.startBelt();
+    await advanceSeconds(1);
+    machineController.startBelt();
+    await advanceSeconds(10);
+    expect(listCommandTypes(machine)).toEqual(['start']);
+  });
+
+  it.each([true, false])('ends a pause by tap with answersCommands %s', async (answersCommands) => {
+    const { machineController, recorder, getLiveSession, alerts } = await startWorkout(
+      'treadmill',
+      { machine: { answersCommands } },
+    );
+    recorder.pauseSession('user');
+    machineController.startBelt();
+    await advanceSeconds(20);
+    expect(getLiveSession().session.state).toBe('active');
+    expect(alerts).toEqual([]);
+  });
+
+  it.each([true, false])('reports a refusal with answersCommands %s', async (answersCommands) => {
+    const { machineController, getControlState, alerts } = await startWorkout('treadmill', {
+      machine: { answersCommands, refusesCommands: true },
+    });
+    machineController.startBelt();
+    await advanceSeconds(15);
+    expect(alerts).toEqual(['commandRejected']);
+    expect(getControlState().isBeltMoving).toBe(false);
+  });
+
+  it('does not start a belt whose minimum speed exceeds the speed limit', async () => {
+    const { machine, machineController, getControlState } = await startWorkout('treadmill', {
+      preferences: { speedLimitKmh: 2 },
+      machine: { ranges: { speedKmh: { min: 3, max: 20, step: 0.1 } } },
+    });
+    machineController.startBelt();
+    await advanceSeconds(5);
+    expect(machine.commands).toEqual([]);
+    expect(getControlState().speedLimitCause).toBe('beltStart');
+  });
+});

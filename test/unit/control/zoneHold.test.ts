@@ -1,0 +1,127 @@
+import type { MachineKind } from '../../../domain/machine';
+import {
+  advanceSeconds,
+  listTargets,
+  startRun,
+  startWorkout,
+  UNCALIBRATED,
+  type WorkoutOptions,
+} from './createControlHarness';
+
+/** The zones of a maximum heart rate of 190. */
+const ZONE_BOUNDS_BPM = { 1: [95, 113], 2: [114, 132], 3: [133, 151], 4: [152, 170] } as const;
+
+/** Holds zone 2 at a fixed heart rate. */
+async function startHolding(kind: MachineKind, hr: number, options?: WorkoutOptions) {
+  const workout = await (kind === 'treadmill' ? startRun(6, options) : startWorkout(kind, options));
+  workout.machine.setMetrics({ hr, resistance: 8 });
+  workout.zoneHold.setZone(2);
+  return workout;
+}
+
+describe('ZoneHold', () => {
+  describe.each([
+    { kind: 'bike', setting: 'powerW' },
+    { kind: 'elliptical', setting: 'resistance' },
+    { kind: 'treadmill', setting: 'inclinePct' },
+  ] as const)('with $setting', ({ kind, setting }) => {
+    it.each([
+      { maxPowerW: 160, lagS: 60, zone: 2, speedKmh: 3 },
+      { maxPowerW: 160, lagS: 20, zone: 4, speedKmh: 5 },
+      { maxPowerW: 250, lagS: 40, zone: 1, speedKmh: 4 },
+      { maxPowerW: 380, lagS: 20, zone: 3, speedKmh: 9 },
+      { maxPowerW: 380, lagS: 60, zone: 4, speedKmh: 10 },
+    ] as const)(
+      'keeps maxPowerW $maxPowerW with lagS $lagS in zone $zone for 90 percent of minutes 10 to 40',
+      async ({ zone, speedKmh, ...user }) => {
+        const { machine, transport, recorder, zoneHold } = await startWorkout(kind, {
+          machine: { measuresHeartRate: true },
+        });
+        Object.assign(transport.user, user);
+        if (kind === 'treadmill') machine.setMetrics({ speedKmh });
+        const heartRates: number[] = [];
+        recorder.events.subscribe((event) => {
+          if (event.type === 'sampleRecorded') heartRates.push(event.sample.hr ?? 0);
+        });
+
+        zoneHold.setZone(zone);
+        // Settling promises after each timer would take most of the test's time.
+        for (let elapsedS = 0; elapsedS < 2400; elapsedS += 20) {
+          jest.advanceTimersByTime(20_000);
+          await advanceSeconds(0);
+        }
+
+        const [minBpm, maxBpm] = ZONE_BOUNDS_BPM[zone];
+        const zoneDurationS = heartRates
+          .slice(600)
+          .filter((hr) => hr >= minBpm && hr <= maxBpm).length;
+        expect(zoneDurationS).toBeGreaterThanOrEqual(0.9 * 1800);
+        expect(listTargets(machine, setting)).not.toEqual([]);
+        expect(listTargets(machine, 'speedKmh')).toEqual([]);
+      },
+    );
+  });
+
+  it('raises the incline by at most 1 % every 20 s', async () => {
+    const { machine } = await startHolding('treadmill', 70);
+    await advanceSeconds(60);
+    expect(listTargets(machine, 'inclinePct')).toEqual([1, 2, 3]);
+  });
+
+  it('lowers the load above the zone', async () => {
+    const { machine } = await startHolding('rower', 133);
+    await advanceSeconds(40);
+    expect(listTargets(machine, 'resistance')).toEqual([7, 6]);
+  });
+
+  it('keeps the load in the middle of the zone', async () => {
+    const { machine } = await startHolding('rower', 123);
+    await advanceSeconds(60);
+    expect(machine.commands).toEqual([]);
+  });
+
+  it('stops raising the load when the heart rate is absent', async () => {
+    const { machine } = await startHolding('rower', 90);
+    await advanceSeconds(30);
+    machine.setMetrics({ hr: 0 });
+    await advanceSeconds(120);
+    expect(listTargets(machine, 'resistance')).toEqual([9]);
+  });
+
+  it('does not raise the load of a user who has stopped', async () => {
+    const { machine } = await startHolding('elliptical', 90);
+    machine.setEffort(0);
+    await advanceSeconds(25);
+    expect(machine.commands).toEqual([]);
+  });
+
+  it('does not raise a power target that the user does not reach', async () => {
+    const { machine } = await startHolding('bike', 90);
+    machine.setConsoleTarget('powerW', 200);
+    machine.setMetrics({ powerW: 120 });
+    await advanceSeconds(60);
+    expect(machine.commands).toEqual([]);
+  });
+
+  it('waits a full interval after a manual change, and continues from it', async () => {
+    const { machine } = await startHolding('rower', 90);
+    await advanceSeconds(15);
+    machine.setConsoleTarget('resistance', 3);
+    await advanceSeconds(19);
+    expect(machine.commands).toEqual([]);
+    await advanceSeconds(1);
+    expect(listTargets(machine, 'resistance')).toEqual([4]);
+  });
+
+  it('sends nothing to an uncalibrated treadmill', async () => {
+    const { machine } = await startHolding('treadmill', 90, { device: UNCALIBRATED });
+    await advanceSeconds(60);
+    expect(machine.commands).toEqual([]);
+  });
+
+  it('turns off at the end of the session', async () => {
+    const { zoneHold, workoutControls } = await startHolding('bike', 90);
+    await workoutControls.discardWorkout();
+    expect(zoneHold.store.getState().zone).toBeUndefined();
+  });
+});
