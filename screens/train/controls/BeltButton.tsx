@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { useAccountServices } from '../../../context/AccountServicesContext';
+import { hasControllableBelt } from '../../../domain/control/availability';
+import { useConnection } from '../../../hooks/useConnection';
+import { useControlState } from '../../../hooks/useControlState';
+import { StartBeltButton } from './StartBeltButton';
+import { StopBeltButton } from './StopBeltButton';
+
+export function BeltButton(): ReactElement | null {
+  const { machineController } = useAccountServices();
+  const isAvailable = useConnection((state) => hasControllableBelt(state.machine));
+  const isBeltMoving = useControlState((state) => state.isBeltMoving);
+
+  if (!isAvailable) return null;
+  if (isBeltMoving) return <StopBeltButton />;
+  return <StartBeltButton onStart={() => machineController.startBelt()} />;
+}

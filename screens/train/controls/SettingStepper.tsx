@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Stepper } from '../../../components/Stepper';
+import { useAccountServices } from '../../../context/AccountServicesContext';
+import { useServices } from '../../../context/ServicesContext';
+import { getManualRestriction, getSettingRanges } from '../../../domain/control/availability';
+import type { Direction } from '../../../domain/control/settings';
+import { stepValue } from '../../../domain/control/valueRange';
+import type { MachineSetting } from '../../../domain/machine';
+import { useControlState } from '../../../hooks/useControlState';
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { ConnectedMachine } from '../../../services/devices/types';
+import { SpeedLimitNotice } from './SpeedLimitNotice';
+
+interface SettingStepperProps {
+  machine: ConnectedMachine;
+  setting: MachineSetting;
+}
+
+export function SettingStepper({ machine, setting }: SettingStepperProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { haptics } = useServices();
+  const { machineController } = useAccountServices();
+  const isSpeed = setting === 'speedKmh';
+  const value = useControlState((state) => state.settingValues[setting]);
+  const needsBeltStart = useControlState((state) => isSpeed && !state.isBeltMoving);
+  const isLimited = useControlState((state) => isSpeed && state.speedLimitCause === 'stepper');
+  const range = getSettingRanges(machine)[setting];
+  const isEnabled =
+    machine.status === 'connected' && !needsBeltStart && !getManualRestriction(machine, setting);
+
+  function canStep(direction: Direction): boolean {
+    if (!isEnabled || range === undefined) return false;
+    return value === undefined || stepValue(setting, value, direction, range) !== undefined;
+  }
+
+  function stepSetting(direction: Direction): void {
+    haptics.playHaptic('selection');
+    machineController.stepSetting(setting, direction);
+  }
+
+  return (
+    <>
+      <Stepper
+        label={t(setting === 'powerW' ? 'controls.targetPower' : `metrics.${setting}`)}
+        valueText={formatter.formatMetric(setting, value, machine.machineKind).text}
+        canDecrease={canStep(-1)}
+        canIncrease={canStep(1)}
+        onStep={stepSetting}
+      />
+      {isLimited && <SpeedLimitNotice />}
+    </>
+  );
+}
