@@ -1,0 +1,100 @@
+import { addDays, getLocalDate } from '../../utils/dates';
+import {
+  clipIntervals,
+  getTrailingRange,
+  mergeIntervals,
+  type DateRange,
+  type TimeInterval,
+} from './intervals';
+import { calculateMean, calculateSum } from './statistics';
+
+export const DAILY_DATA_TYPES = ['steps', 'distance', 'sleep', 'hrv', 'restingHr'] as const;
+export type DailyDataType = (typeof DAILY_DATA_TYPES)[number];
+
+/** The types that add up over time, and that Stillmile both reads and writes. */
+export type CumulativeDataType = 'steps' | 'distance';
+
+/** Health Connect allows reads from 30 days before the first permission grant. */
+const FIRST_IMPORT_DAY_COUNT = 30;
+/** A watch can deliver its data days late. */
+export const REREAD_DAY_COUNT = 7;
+/** An import commits after each range, so a long one can resume after a rate limit. */
+const MAX_RANGE_DAY_COUNT = 30;
+
+/** What was read from Health Connect for one day. */
+export interface DailyHealth {
+  localDate: string;
+  /** Excludes the sessions in which a machine counted the steps. */
+  steps?: number;
+  walkRunDistanceM?: number;
+  sleepMin?: number;
+  hrvMs?: number;
+  restingHr?: number;
+}
+
+export interface DailyValue {
+  localDate: string;
+  value: number;
+}
+
+export interface TimedValue {
+  timeMs: number;
+  value: number;
+}
+
+export interface SleepRecord extends TimeInterval {
+  awakeIntervals: TimeInterval[];
+}
+
+/** `resumeDate` is the earliest date that must be read again, and absent before the first import. */
+export function listImportRanges(today: string, resumeDate: string | undefined): DateRange[] {
+  const dayCount = resumeDate === undefined ? FIRST_IMPORT_DAY_COUNT : REREAD_DAY_COUNT;
+  let { firstDate } = getTrailingRange(today, dayCount);
+  if (resumeDate !== undefined && resumeDate < firstDate) firstDate = resumeDate;
+
+  const ranges: DateRange[] = [];
+  while (firstDate <= today) {
+    const lastDate = addDays(firstDate, MAX_RANGE_DAY_COUNT - 1);
+    ranges.push({ firstDate, lastDate: lastDate < today ? lastDate : today });
+    firstDate = addDays(lastDate, 1);
+  }
+  return ranges;
+}
+
+/** A sleep belongs to the day on which it ends. Overlaps count once, and awake stages do not count. */
+export function calculateDailySleepMin(records: readonly SleepRecord[]): DailyValue[] {
+  const awakeIntervals = mergeIntervals(records.flatMap((record) => record.awakeIntervals));
+  const asleepDurationsMin = mergeIntervals(records).map((sleep) => {
+    const awakeMin = calculateSum(clipIntervals(awakeIntervals, sleep).map(getDurationMin));
+    return { timeMs: sleep.endMs, value: getDurationMin(sleep) - awakeMin };
+  });
+  return aggregateByDate(asleepDurationsMin, (values) => Math.round(calculateSum(values)));
+}
+
+export function calculateDailyMeans(readings: readonly TimedValue[]): DailyValue[] {
+  return aggregateByDate(
+    readings.filter(({ value }) => value > 0),
+    calculateMean,
+  );
+}
+
+function getDurationMin({ startMs, endMs }: TimeInterval): number {
+  return (endMs - startMs) / 60_000;
+}
+
+function aggregateByDate(
+  timedValues: readonly TimedValue[],
+  aggregateValues: (values: number[]) => number,
+): DailyValue[] {
+  const valuesByDate = new Map<string, number[]>();
+  for (const { timeMs, value } of timedValues) {
+    const localDate = getLocalDate(timeMs);
+    const values = valuesByDate.get(localDate) ?? [];
+    values.push(value);
+    valuesByDate.set(localDate, values);
+  }
+  return [...valuesByDate].map(([localDate, values]) => ({
+    localDate,
+    value: aggregateValues(values),
+  }));
+}
