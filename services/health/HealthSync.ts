@@ -1,0 +1,119 @@
+import { createStore } from 'zustand/vanilla';
+
+import { replaceSyncStates } from '../../database/healthQueueRepository';
+import { listEnabledTypes, restrictAccess, type HealthAccess } from '../../domain/health/access';
+import type { HealthDataType } from '../../domain/preferences';
+import { getLocalDate } from '../../utils/dates';
+import type { Unsubscribe } from '../../utils/Emitter';
+import { TaskQueue } from '../../utils/TaskQueue';
+import type { AccountContext } from '../AccountContext';
+import type { Calendar } from '../progress/Calendar';
+import { HealthExporter } from './HealthExporter';
+import { HealthImporter } from './HealthImporter';
+import type { HealthStore } from './HealthStore';
+
+export interface HealthSyncSnapshot {
+  /** What the system grants, whatever the user's toggles say. Absent until the first check. */
+  access?: HealthAccess;
+  /** True when the latest sync could not reach the health store or could not finish its reads. */
+  hasSyncFailed: boolean;
+}
+
+type HealthSyncOptions = Pick<
+  AccountContext,
+  | 'clock'
+  | 'appState'
+  | 'database'
+  | 'preferences'
+  | 'updatePreferences'
+  | 'sessionChanges'
+  | 'refreshLocalQueries'
+> & { healthStore: HealthStore; calendar: Calendar };
+
+/** Decides when to exchange data with the health store, and runs one exchange at a time. */
+export class HealthSync {
+  readonly store = createStore<HealthSyncSnapshot>(() => ({ hasSyncFailed: false }));
+  private readonly queue = new TaskQueue();
+  private readonly subscriptions: Unsubscribe[];
+  private waitingSync?: Promise<void>;
+  private isDisposed = false;
+
+  constructor(private readonly options: HealthSyncOptions) {
+    const startSync = (): void => void this.syncAll();
+    this.subscriptions = [
+      options.sessionChanges.subscribe(startSync),
+      options.calendar.store.subscribe(startSync),
+      options.preferences.subscribe((current, previous) => {
+        if (current.disabledHealthDataTypes !== previous.disabledHealthDataTypes) startSync();
+      }),
+    ];
+  }
+
+  /** Reads, then deletes and writes. Calls made during a sync share the next one. Never rejects. */
+  syncAll(): Promise<void> {
+    this.waitingSync ??= this.queue.runTask(async () => {
+      this.waitingSync = undefined;
+      if (this.isDisposed) return;
+      const isComplete = await this.exchangeData().catch(() => false);
+      this.store.setState({ hasSyncFailed: !isComplete });
+      this.options.refreshLocalQueries();
+    });
+    return this.waitingSync;
+  }
+
+  /** Shows the system's dialog, by default for every type that is turned on, then starts a sync. */
+  async requestPermissions(dataTypes = listEnabledTypes(this.getDisabledTypes())): Promise<void> {
+    const { availability } = await this.refreshAccess();
+    if (availability !== 'available') return;
+    await this.options.healthStore.requestPermissions(dataTypes);
+    void this.syncAll();
+  }
+
+  /** Turning a type on also asks for its permissions. */
+  async setTypeEnabled(dataType: HealthDataType, isEnabled: boolean): Promise<void> {
+    const otherTypes = this.getDisabledTypes().filter((type) => type !== dataType);
+    await this.options.updatePreferences({
+      disabledHealthDataTypes: isEnabled ? otherTypes : [...otherTypes, dataType],
+    });
+    if (isEnabled) await this.requestPermissions([dataType]);
+  }
+
+  dispose(): void {
+    this.isDisposed = true;
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+  }
+
+  /** Resolves to false when a read failed. */
+  private async exchangeData(): Promise<boolean> {
+    const { appState, clock, database } = this.options;
+    const access = await this.refreshAccess().catch(async (error: unknown) => {
+      await replaceSyncStates(database, ['pending'], 'failed');
+      throw error;
+    });
+    const { readableTypes, writableTypes } = restrictAccess(access, this.getDisabledTypes());
+
+    let isImportComplete = true;
+    // A background read needs a further permission, which the app does not request.
+    if (appState.getState().isForeground) {
+      const today = getLocalDate(clock.getTimeMs());
+      isImportComplete = await new HealthImporter({
+        ...this.options,
+        readableTypes,
+        today,
+      }).importAll();
+    }
+    const deletableTypes = access.writableTypes;
+    await new HealthExporter({ ...this.options, writableTypes, deletableTypes }).exportAll();
+    return isImportComplete;
+  }
+
+  private async refreshAccess(): Promise<HealthAccess> {
+    const access = await this.options.healthStore.getAccess();
+    this.store.setState({ access });
+    return access;
+  }
+
+  private getDisabledTypes(): HealthDataType[] {
+    return this.options.preferences.getState().disabledHealthDataTypes;
+  }
+}

@@ -1,0 +1,43 @@
+import moment from 'moment';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { CancelTimer } from '../../utils/clock';
+import { getLocalDate } from '../../utils/dates';
+import type { Unsubscribe } from '../../utils/Emitter';
+import type { AccountContext } from '../AccountContext';
+
+/** A change of the clock or of the time zone raises no event, so the date is also polled. */
+const MAX_CHECK_DELAY_MS = 60_000;
+
+/** Publishes the phone's current date. */
+export class Calendar {
+  readonly store: StoreApi<{ today: string }>;
+  private readonly unsubscribe: Unsubscribe;
+  private cancelTimer?: CancelTimer;
+
+  constructor(private readonly options: Pick<AccountContext, 'clock' | 'appState'>) {
+    this.store = createStore(() => ({ today: getLocalDate(options.clock.getTimeMs()) }));
+    // Timers stop while the app is in the background.
+    this.unsubscribe = options.appState.subscribe(() => this.checkDate());
+    this.checkDate();
+  }
+
+  dispose(): void {
+    this.unsubscribe();
+    this.cancelTimer?.();
+  }
+
+  private checkDate(): void {
+    const { clock } = this.options;
+    const timeMs = clock.getTimeMs();
+    const today = getLocalDate(timeMs);
+    if (today !== this.store.getState().today) this.store.setState({ today });
+
+    const midnightDelayMs = moment(timeMs).endOf('day').valueOf() + 1 - timeMs;
+    this.cancelTimer?.();
+    this.cancelTimer = clock.setTimeout(
+      () => this.checkDate(),
+      Math.min(midnightDelayMs, MAX_CHECK_DELAY_MS),
+    );
+  }
+}
