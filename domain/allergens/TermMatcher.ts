@@ -1,13 +1,22 @@
+import type { LabelPatterns } from './substituteLabels';
+
 /** No pattern is shorter: a one-letter word has a space on each side. */
 const PREFIX_LENGTH = 3;
-const CONTEXT_LENGTH = 16;
+/** Holds a negation, a label and three modifiers. */
+const CONTEXT_LENGTH = 80;
 
-// "Eggs free range" and "Milch frei von Laktose" still contain the food.
-const FREE_SUFFIX_PATTERN =
-  /^(s? free(?! (range|run|roaming|from|of) )| frei(?! von )|frei(e[mnrs]?)?) /;
-const FREE_PREFIX_PATTERN = / (ohne|sin|libres? de) $/;
+const ABSENCE_PATTERNS: LabelPatterns = {
+  prefixPattern: / (ohne|sin|libres? de) $/,
+  // "Eggs free range" and "Milch frei von Laktose" still contain the food.
+  suffixPattern: /^(s? free(?! (range|run|roaming|from|of) )| frei(?! von )|frei(e[mnrs]?)?) /,
+};
 
 type PatternIndex = ReadonlyMap<string, readonly string[]>;
+
+interface Substitutes {
+  patterns: readonly string[];
+  labelPatterns: LabelPatterns;
+}
 
 interface Occurrence {
   term: string;
@@ -46,10 +55,14 @@ function findOccurrences(text: string, patternIndex: PatternIndex): Occurrence[]
   return occurrences;
 }
 
-function isDeclaredAbsent(text: string, { startIndex, endIndex }: Occurrence): boolean {
+function hasLabel(
+  text: string,
+  { startIndex, endIndex }: Occurrence,
+  { prefixPattern, suffixPattern }: LabelPatterns,
+): boolean {
   return (
-    FREE_SUFFIX_PATTERN.test(text.slice(endIndex, endIndex + CONTEXT_LENGTH)) ||
-    FREE_PREFIX_PATTERN.test(text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex))
+    suffixPattern.test(text.slice(endIndex, endIndex + CONTEXT_LENGTH)) ||
+    prefixPattern.test(text.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex))
   );
 }
 
@@ -57,10 +70,18 @@ function isDeclaredAbsent(text: string, { startIndex, endIndex }: Occurrence): b
 export class TermMatcher {
   private readonly termIndex: PatternIndex;
   private readonly exceptionIndex: PatternIndex;
+  private readonly substituteIndex: PatternIndex;
+  private readonly labelPatterns?: LabelPatterns;
 
-  constructor(termPatterns: readonly string[], exceptionPatterns: readonly string[] = []) {
+  constructor(
+    termPatterns: readonly string[],
+    exceptionPatterns: readonly string[] = [],
+    substitutes?: Substitutes,
+  ) {
     this.termIndex = indexByPrefix(termPatterns);
     this.exceptionIndex = indexByPrefix(exceptionPatterns);
+    this.substituteIndex = indexByPrefix(substitutes?.patterns ?? []);
+    this.labelPatterns = substitutes?.labelPatterns;
   }
 
   /** Returns each distinct term, in the order of its first occurrence. */
@@ -70,15 +91,22 @@ export class TermMatcher {
     if (occurrences.length === 0) return [];
 
     const exceptionMask = new Uint8Array(text.length);
-    for (const { startIndex, endIndex } of findOccurrences(text, this.exceptionIndex)) {
+    for (const { startIndex, endIndex } of this.findExceptions(text)) {
       exceptionMask.fill(1, startIndex, endIndex);
     }
     const terms = occurrences
       .filter(({ startIndex, endIndex }) =>
         exceptionMask.subarray(startIndex, endIndex).includes(0),
       )
-      .filter((occurrence) => !isDeclaredAbsent(text, occurrence))
+      .filter((occurrence) => !hasLabel(text, occurrence, ABSENCE_PATTERNS))
       .map(({ term }) => term);
     return [...new Set(terms)];
+  }
+
+  private findExceptions(text: string): Occurrence[] {
+    const labelledSubstitutes = findOccurrences(text, this.substituteIndex).filter(
+      (occurrence) => this.labelPatterns && hasLabel(text, occurrence, this.labelPatterns),
+    );
+    return [...findOccurrences(text, this.exceptionIndex), ...labelledSubstitutes];
   }
 }

@@ -13,6 +13,10 @@ export interface TermLists {
   products?: string;
   /** A name or a product that lies wholly inside one of these is no match. */
   exceptions?: string;
+  /** Words that declare a product to be made without the food, such as "vegan". */
+  labels?: string;
+  /** The names and products that are no match beside one of `labels`. */
+  substitutes?: string;
 }
 
 export type FoodTerms = Record<Language, TermLists>;

@@ -16,7 +16,7 @@ const LIST_MARKER_PATTERN = /^(?:[-*+•]|(\d{1,3})[.)])\s+/;
 const BOLD_DELIMITER_PATTERN = /\*\*|__/;
 
 // The bounded repetitions keep the cost linear on a line of unclosed delimiters.
-const LINK_PATTERN = /!?\[([^\]]{0,200})\]\([^)]{0,500}\)/g;
+const LINK_PATTERN = /!?\[([^\]]{0,200})\]\((?:[a-z]{1,10}:|www\.|[/#])[^)]{0,500}\)/g;
 const ITALIC_PATTERN = /(^|[^\w*])([*_])([^\s*_](?:[^*_]{0,500}[^\s*_])?)\2(?![\w*])/g;
 const HTML_TAG_PATTERN = /<\/?(?:a|b|i|u|em|strong|span|code|ul|ol|h[1-6])(?: [^<>]{0,200})?>/gi;
 const LINE_BREAK_PATTERN = /\r?\n|<\/?(?:br|p|div|li) ?\/?>/i;

@@ -9,6 +9,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { Section } from '../../components/Section';
 import { ALLERGEN_IDS } from '../../domain/allergens/allergenIds';
 import { resolveAllergies } from '../../domain/allergens/resolveAllergies';
+import { splitTerms } from '../../domain/allergens/termLists';
 import { CheckboxGroup } from './CheckboxGroup';
 import type { DietaryFormValues } from './dietaryForm';
 import { formatAllergens } from './formatAllergens';
@@ -29,7 +30,19 @@ export function AllergyFields({ form: { control, setValue } }: AllergyFieldsProp
     value,
     label: t(`dietary.allergens.${value}`),
   })).sort((first, second) => first.label.localeCompare(second.label, i18n.language));
-  const typedAllergens = formatAllergens(t, resolveAllergies([otherAllergies]));
+
+  function describeTypedAllergies(): string {
+    const allergies = resolveAllergies(splitTerms(otherAllergies));
+    if (allergies.length === 0) return t('dietary.otherAllergiesHint');
+    const unrecognizedAllergies = allergies.filter(({ isRecognized }) => !isRecognized);
+    const allergens = formatAllergens(t, allergies);
+    return unrecognizedAllergies.length === 0
+      ? t('dietary.checkedAs', { allergens })
+      : t('dietary.checkedAsTyped', {
+          allergens,
+          words: formatAllergens(t, unrecognizedAllergies),
+        });
+  }
 
   function selectNoAllergies(): void {
     setValue('allergenIds', [], EDIT_OPTIONS);
@@ -65,11 +78,7 @@ export function AllergyFields({ form: { control, setValue } }: AllergyFieldsProp
         control={control}
         name="otherAllergies"
         label={t('dietary.otherAllergies')}
-        hint={
-          typedAllergens === ''
-            ? t('dietary.otherAllergiesHint')
-            : t('dietary.checkedAs', { allergens: typedAllergens })
-        }
+        hint={describeTypedAllergies()}
         autoCapitalize="none"
         onChangeText={deselectNoAllergies}
       />

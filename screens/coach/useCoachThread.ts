@@ -59,6 +59,10 @@ export function addExchange(
   }));
 }
 
+export function reloadThread(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+}
+
 export function useClearThread(): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
   const { coachClient } = useAccountServices();

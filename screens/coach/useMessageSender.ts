@@ -1,11 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { hasErrorCode } from '../../api/errors';
 import { MAX_MESSAGE_LENGTH, type MessageKind } from '../../api/schemas/coach';
 import { useAccountServices } from '../../context/AccountServicesContext';
 import type { Session } from '../../domain/session/types';
 import type { OutgoingMessage } from '../../services/coach/CoachClient';
-import { addExchange } from './useCoachThread';
+import { addExchange, reloadThread } from './useCoachThread';
 import { useDietaryProfile } from './useDietaryProfile';
 
 export interface MessageSender {
@@ -39,9 +40,12 @@ export function useMessageSender(): MessageSender {
       return coachClient.sendMessage(message, dietaryProfile?.allergies ?? []);
     },
     onSuccess: (exchange) => addExchange(queryClient, exchange),
-    // The text returns to the input, ahead of anything typed during the request.
-    onError: (_error, { text }) =>
-      setDraft((laterText) => [text, laterText].filter((part) => part !== '').join('\n')),
+    onError(error, { text }) {
+      // The text returns to the input, ahead of anything typed during the request.
+      setDraft((laterText) => [text, laterText].filter((part) => part !== '').join('\n'));
+      // Messages from another phone have made the displayed quota stale.
+      if (hasErrorCode(error, 'rateLimited')) void reloadThread(queryClient);
+    },
   });
 
   function canSend(kind: MessageKind): boolean {

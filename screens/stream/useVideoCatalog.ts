@@ -33,7 +33,8 @@ export function useVideoCatalog(): CatalogState {
   useRefetchOnFocus(CATALOG_QUERY_KEY);
   return {
     videos: serverQuery.data ?? cacheQuery.data ?? undefined,
-    isOffline: serverQuery.isError,
+    // A query without data returns to `pending` during a retry.
+    isOffline: serverQuery.isError || (serverQuery.isPending && serverQuery.errorUpdateCount > 0),
     isFetching: serverQuery.isFetching,
     reloadVideos: serverQuery.refetch,
   };

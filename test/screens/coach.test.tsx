@@ -74,6 +74,13 @@ describe('chat', () => {
     expect(screen.getByText(/Try again at 01:00/)).toBeOnTheScreen();
   });
 
+  test('reloads the quota after a 429 reply', async () => {
+    const { phone } = await renderCoach();
+    phone.coach.remainingMessageCount = 0;
+    await sendMessage('How hard?');
+    expect(screen.getByText(/No messages left/)).toBeOnTheScreen();
+  });
+
   test.each([
     [2000, false],
     [2001, true],
@@ -188,6 +195,13 @@ describe('Dietary Profile', () => {
     await pressButton('Dietary profile');
     await enterText('Other allergies', 'nuts, kiwi');
     expect(screen.getByText('Understood as: Peanuts, Tree nuts, kiwi')).toBeOnTheScreen();
+  });
+
+  test('asks to check the spelling of an unrecognized allergy', async () => {
+    await renderCoach();
+    await pressButton('Dietary profile');
+    await enterText('Other allergies', 'kiwi, penuts');
+    expect(screen.getByText(/Mind the spelling of “penuts”/)).toBeOnTheScreen();
   });
 
   test('keeps the edits when the save fails', async () => {

@@ -29,6 +29,15 @@ async function renderStream() {
   return app;
 }
 
+async function renderCachedStream() {
+  const { phone, accountServices } = await launchSignedIn();
+  await accountServices.videoCatalog.loadVideos();
+  phone.backend.mode = 'offline';
+  await mountApp(phone, await launchServices(phone));
+  await pressControl('tab', 'Stream');
+  return phone;
+}
+
 function getPlayer() {
   return screen.getByTestId('video-view').props.player as FakeVideoPlayer;
 }
@@ -66,13 +75,16 @@ describe('Stream', () => {
   });
 
   test('shows the cached catalog with the Offline tag after a restart', async () => {
-    const { phone, accountServices } = await launchSignedIn();
-    await accountServices.videoCatalog.loadVideos();
-    phone.backend.mode = 'offline';
-    await mountApp(phone, await launchServices(phone));
-    await pressControl('tab', 'Stream');
+    await renderCachedStream();
     expect(screen.getByText('Offline')).toBeOnTheScreen();
     expect(screen.getByText('Hill Ride')).toBeOnTheScreen();
+  });
+
+  test('keeps the Offline tag during a retry', async () => {
+    const phone = await renderCachedStream();
+    phone.backend.mode = 'slow';
+    await pressButton('Retry');
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
   });
 
   test('offers Retry offline without a cached catalog', async () => {

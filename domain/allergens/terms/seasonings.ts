@@ -6,7 +6,8 @@ export const CELERY_TERMS: FoodTerms = {
     products: `stock, broth, bouillon, consomme, gravy, mirepoix, soffritto, bouquet garni, lovage,
       waldorf, remoulade, bloody mary, virgin mary, v8, vegetable juice, old bay, ketchup,
       giardiniera, caponata, minestrone, ribollita, bolognese, ragu, osso buco, gumbo, jambalaya,
-      etouffee, chowder, stuffing, vegetable soup, chicken soup, chicken noodle soup`,
+      etouffee, chowder, stuffing, vegetable soup, chicken soup, chicken noodle soup, chicken salad,
+      tuna salad, ants on a log`,
   },
   de: {
     names: `sellerie, eppich*, zeller*`,
@@ -53,7 +54,8 @@ export const SESAME_TERMS: FoodTerms = {
       gomasio, gomashio, goma, gomaae, furikake, shichimi, togarashi, simit, pasteli, tilgul,
       everything bagel, everything seasoning, burger bun, seeded bread, seeded roll, multiseed,
       mixed seed, seed mix, bibimbap, bulgogi, japchae, kimbap, gimbap, dan dan, bang bang, poke,
-      california roll, seaweed salad, wakame salad, prawn toast, hoisin`,
+      california roll, seaweed salad, wakame salad, prawn toast, hoisin, hoi sin, sabich, musabaha,
+      barazek, koulouri, gomae, nerigoma, rayu`,
   },
   de: {
     names: `sesam, tahin`,

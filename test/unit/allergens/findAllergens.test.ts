@@ -50,7 +50,7 @@ describe('English text', () => {
     listCases({
       crustacean: ['crab apple'],
       egg: ['eggplant', 'veggies', 'rice cakes', 'corn tortillas'],
-      fish: ['shellfish', 'gathering'],
+      fish: ['shellfish', 'gathering', 'adhering'],
       gluten: [
         'buckwheat',
         'rice noodles',
@@ -94,7 +94,7 @@ describe('German text', () => {
       celery: ['Knollenselleriepüree', 'Gemüsebrühe'],
       crustacean: ['Riesengarnelenspieß'],
       egg: ['1 Ei', 'Rührei', 'Hühnerei', 'Onsenei', 'Freilandeier'],
-      fish: ['Räucherlachsstreifen', 'Thunfischsalat'],
+      fish: ['Räucherlachsstreifen', 'Thunfischsalat', 'Brathering', 'Senflachs'],
       gluten: [
         'Vollkornbrötchen',
         'Couscoussalat',
@@ -195,6 +195,46 @@ describe('"-free" statements', () => {
   )('do not clear %s in "%s"', expectMatch);
 });
 
+describe('labelled substitutes', () => {
+  test.each(
+    listCases({
+      egg: ['vegan banana pancakes', 'mayonesa sin huevo'],
+      fish: ['vegan fish sauce'],
+      gluten: [
+        'gluten-free whole-grain toast',
+        'oats (certified gluten-free)',
+        'glutenfreies Vollkornbrot',
+        'pan integral sin gluten',
+      ],
+      milk: ['dairy-free Greek-style yogurt', 'veganer Frischkäse', 'quesos veganos'],
+      peanut: ['peanut-free granola'],
+      treeNut: ['tree nut-free pesto'],
+    }),
+  )('finds no %s in "%s"', expectNoMatch);
+
+  test.each(
+    listCases({
+      egg: ['dairy-free pancakes'],
+      gluten: [
+        'gluten-free sauce with pasta',
+        'pasta (gluten-free if needed)',
+        'bread (not gluten-free)',
+        'gluten-free\nbread',
+        'pan con jamón sin gluten',
+      ],
+      milk: [
+        'non-vegan cheese',
+        'cheese, vegan sausage',
+        'dairy-free whey',
+        'non-dairy creamer',
+        'pizza vegetal',
+      ],
+      peanut: ['tree nut-free granola'],
+      treeNut: ['peanut-free granola', 'pine nut-free pesto'],
+    }),
+  )('finds %s in %j', expectMatch);
+});
+
 describe('typed allergies', () => {
   test.each(
     listCases({
@@ -226,6 +266,8 @@ describe('typed allergies', () => {
       apple: ['pineapple'],
       peas: ['peach', 'peanuts'],
       rice: ['price'],
+      'Soy alérgica al kiwi': ['tofu'],
+      'kiwi (severe)': ['severe pain'],
       'a.*': ['rice'],
       ' , ': ['rice, beans'],
     }),

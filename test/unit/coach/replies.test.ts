@@ -64,6 +64,10 @@ describe('allergen check of replies', () => {
     expect(findReplyAllergens('**sat**ay', ['peanut'])).toHaveLength(1);
   });
 
+  test('finds a food in parentheses that resemble a link target', () => {
+    expect(findReplyAllergens('Sauce [homemade](peanuts, lime)', ['peanut'])).toHaveLength(1);
+  });
+
   test.each([
     ['name', buildMealPlan('Milk rice', ['rice'])],
     ['ingredients', buildMealPlan('Rice', ['rice', 'milk'])],
