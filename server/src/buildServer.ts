@@ -28,6 +28,19 @@ const SECURITY_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
+/** Many clients send `Content-Type: application/json` on every request, with or without a body. */
+function allowEmptyJsonBody(server: ApiServer): void {
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      if (body === '') done(null, undefined);
+      else void parseJson(request, body, done);
+    },
+  );
+}
+
 function registerHealthRoute(server: ApiServer, { database }: ServerDependencies): void {
   server.get('/health', { logLevel: 'warn' }, async () => {
     await database.execute(sql`SELECT 1`).catch((cause: unknown) => {
@@ -57,6 +70,7 @@ export function buildServer(dependencies: ServerDependencies): ApiServer {
     frameworkErrors: (error, _request, reply) => sendError(reply, error, clock.getTimeMs()),
   }).withTypeProvider<ZodTypeProvider>();
 
+  allowEmptyJsonBody(server);
   server.setValidatorCompiler(validatorCompiler);
   server.setErrorHandler<FastifyError | ApiError>((error, _request, reply) =>
     sendError(reply, error, clock.getTimeMs()),

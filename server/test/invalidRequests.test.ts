@@ -62,6 +62,20 @@ for (const [description, contentType, body, expectedStatus] of [
   });
 }
 
+for (const [method, url] of [
+  ['POST', '/auth/sign-out'],
+  ['DELETE', '/account'],
+] as const) {
+  test(`${method} ${url} accepts a JSON content type without a body`, async () => {
+    const { server, user } = await createSignedInServer();
+    const headers = {
+      authorization: `Bearer ${user.accessToken}`,
+      'content-type': 'application/json',
+    };
+    assert.equal((await server.fastify.inject({ method, url, headers })).statusCode, 204);
+  });
+}
+
 test('replies 400 to a malformed URL', async () => {
   const { user } = await createSignedInServer();
   assertError(await user.send('PUT /videos/%ff/progress', {}), 400, 'invalidRequest');

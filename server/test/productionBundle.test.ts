@@ -10,6 +10,7 @@ import { after, before, test } from 'node:test';
 import { promisify } from 'node:util';
 
 import { signInReplySchema } from '../../api/schemas/auth';
+import { createTemporaryDatabase, dropTemporaryDatabase } from '../../dev/server/databases';
 import { startMailServer, type EmailCode } from '../../dev/server/startMailServer';
 import { videoTable } from '../src/database/tables';
 import { registerCleanup } from './support/cleanup';
@@ -49,7 +50,7 @@ async function setUpEnvironment(overrides: Record<string, string> = {}) {
   return { emailCodes, options: { cwd: bundleDirectory, env } };
 }
 
-async function startServerProcess(overrides?: Record<string, string>) {
+async function startServerProcess(overrides: Record<string, string>) {
   const { emailCodes, options } = await setUpEnvironment(overrides);
   const child = spawn(process.execPath, ['main.js'], options);
   registerCleanup(() => child.kill('SIGKILL'));
@@ -77,7 +78,9 @@ async function runPublishCommand(catalog: object[]) {
 }
 
 test('migrates an empty database and signs a user in over SMTP', async () => {
-  const { signIn } = await startServerProcess();
+  const DATABASE_URL = await createTemporaryDatabase();
+  registerCleanup(() => dropTemporaryDatabase(DATABASE_URL));
+  const { signIn } = await startServerProcess({ DATABASE_URL });
   assert.equal((await signIn()).account.email, EMAIL);
 });
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { DAY_MS } from '../src/durations';
 import { createSignedInServer } from './support/createTestServer';
 import { DIETARY_PROFILE, PROFILE } from './support/fixtures';
 
@@ -48,6 +49,18 @@ for (const [birthYear, expectedStatus] of [
     assert.equal(response.statusCode, expectedStatus);
   });
 }
+
+test('accepts an edit after the user turns 101', async () => {
+  const { server, user } = await createSignedInServer();
+  const profile = { ...PROFILE, birthYear: 1927 };
+  await user.send('PUT /profile', profile);
+  server.advanceClock(365 * DAY_MS);
+
+  const returningUser = await server.signIn();
+  const response = await returningUser.send('PUT /profile', { ...profile, weightKg: 67 });
+
+  assert.equal(response.statusCode, 200);
+});
 
 test('forbids HTTP caches to store a profile', async () => {
   const { user } = await createSignedInServer();

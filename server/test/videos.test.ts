@@ -99,10 +99,12 @@ test('serves a byte range without a bearer token', async () => {
   assert.equal(response.body, '2345');
 });
 
-test('replies 416 to a range past the end', async () => {
+test('replies 416 with the file size to a range past the end', async () => {
   const { server, video } = await setUpCatalog();
   const headers = { range: 'bytes=50-' };
-  assertError(await server.fastify.inject({ url: video.mediaUrl, headers }), 416, 'invalidRequest');
+  const response = await server.fastify.inject({ url: video.mediaUrl, headers });
+  assertError(response, 416, 'invalidRequest');
+  assert.equal(response.headers['content-range'], 'bytes */10');
 });
 
 for (const [description, urlKey, expectedType] of [

@@ -45,7 +45,7 @@ const PROSE_INSTRUCTION =
 const KIND_INSTRUCTIONS: Record<MessageKind, string[]> = {
   chat: [
     'Answer the last message.',
-    'Do not write a meal plan. If the user asks for one, point to the "Meal plan" button, where plans are checked for allergens.',
+    'Do not write a meal plan. If the user asks for one, point to the "Meal plan" button ("Essensplan" in German, "Plan de comidas" in Spanish), where plans are checked for allergens.',
     PROSE_INSTRUCTION,
   ],
   feedback: [
@@ -56,6 +56,7 @@ const KIND_INSTRUCTIONS: Record<MessageKind, string[]> = {
   mealPlan: [
     'Write a meal plan for one day, with 3 to 5 meals that suit the profile and the message.',
     'Leave out every allergen in dietaryProfile.allergies, with the foods, sauces and dishes made from it, and everything in rejectedTerms. Do not mention what you left out.',
+    'If a dish usually contains one of the allergens, choose another dish, or name the substitute in both the meal name and the ingredient, such as "gluten-free toast".',
     'List every ingredient with its amount.',
     'Reply with JSON only, in this form: {"meals":[{"mealType":"breakfast","name":"...","ingredients":["..."],"kcal":450}]}. mealType is breakfast, lunch, snack or dinner, and is never translated.',
   ],

@@ -27,12 +27,14 @@ function convertToApiError(error: FastifyError | ApiError): ApiError {
 
 export function sendError(
   reply: FastifyReply,
-  error: FastifyError | ApiError,
+  error: (FastifyError | ApiError) & { headers?: Record<string, string> },
   nowMs: number,
 ): void {
   const apiError = convertToApiError(error);
   const { statusCode, body } = apiError;
   if (statusCode >= 500) reply.log.error({ err: apiError }, apiError.message);
+  // The 416 error of @fastify/static carries the file size in Content-Range.
+  if (error.headers) reply.headers(error.headers);
   if (statusCode === 401) reply.header('www-authenticate', 'Bearer');
   if (body.retryAt) {
     reply.header('retry-after', Math.ceil((Date.parse(body.retryAt) - nowMs) / 1000));

@@ -1,6 +1,6 @@
 import { dietaryProfileSchema } from '../../../api/schemas/dietaryProfile';
 import { profileSchema } from '../../../api/schemas/profile';
-import { PROFILE_LIMITS } from '../../../domain/profile';
+import { getBirthYearRange } from '../../../domain/birthYear';
 import { HOUR_MS } from '../durations';
 import { ApiError } from '../http/ApiError';
 import type { ApiServer } from '../http/ApiServer';
@@ -10,12 +10,17 @@ import { ProfileRepository } from './ProfileRepository';
 // The app checks the age in the phone's year, which differs from the UTC year around New Year.
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
-function validateBirthYear(birthYear: number, nowMs: number): void {
-  const { min: minAgeYears, max: maxAgeYears } = PROFILE_LIMITS.ageYears;
-  const minYear = new Date(nowMs - MAX_UTC_OFFSET_MS).getUTCFullYear() - maxAgeYears;
-  const maxYear = new Date(nowMs + MAX_UTC_OFFSET_MS).getUTCFullYear() - minAgeYears;
-  if (birthYear < minYear || birthYear > maxYear) {
-    throw new ApiError('invalidRequest', `birthYear: must be between ${minYear} and ${maxYear}`, {
+function validateBirthYear(
+  birthYear: number,
+  storedBirthYear: number | undefined,
+  nowMs: number,
+): void {
+  const earliestCurrentYear = new Date(nowMs - MAX_UTC_OFFSET_MS).getUTCFullYear();
+  const latestCurrentYear = new Date(nowMs + MAX_UTC_OFFSET_MS).getUTCFullYear();
+  const { min } = getBirthYearRange(earliestCurrentYear, storedBirthYear);
+  const { max } = getBirthYearRange(latestCurrentYear);
+  if (birthYear < min || birthYear > max) {
+    throw new ApiError('invalidRequest', `birthYear: must be between ${min} and ${max}`, {
       field: 'birthYear',
     });
   }
@@ -32,7 +37,8 @@ export function registerProfileRoutes(
   }));
 
   server.put('/profile', { schema: { body: profileSchema } }, async ({ accountId, body }) => {
-    validateBirthYear(body.birthYear, clock.getTimeMs());
+    const storedProfile = await profiles.findProfile(accountId);
+    validateBirthYear(body.birthYear, storedProfile?.birthYear, clock.getTimeMs());
     await profiles.saveProfile(accountId, body);
     return { profile: body };
   });

@@ -7,7 +7,7 @@ import { openDatabase, type Database } from '../../src/database/openDatabase';
 import * as tables from '../../src/database/tables';
 import { registerCleanup } from './cleanup';
 
-// node:test runs each file in its own process, so each file gets its own database.
+// The tests of one process run in turn and share this database.
 let databaseUrl: Promise<string> | undefined;
 
 after(async () => {
@@ -18,7 +18,7 @@ export function getTestDatabaseUrl() {
   return (databaseUrl ??= createTemporaryDatabase());
 }
 
-/** Opens a pool on the file's database, which is emptied after the test. */
+/** Opens a pool on the test database, which is emptied after the test. */
 export async function openTestDatabase() {
   const database = await openDatabase(await getTestDatabaseUrl());
   registerCleanup(async () => {
