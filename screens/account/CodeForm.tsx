@@ -38,8 +38,10 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
   function changeCode(text: string): void {
     // A pasted code can contain spaces, so the field has no maxLength.
     const digits = text.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH);
+    if (digits === code) return;
     setCode(digits);
-    if (digits.length === EMAIL_CODE_LENGTH && digits !== code) signIn.mutate(digits);
+    if (digits.length === EMAIL_CODE_LENGTH) signIn.mutate(digits);
+    else signIn.reset();
   }
 
   return (

@@ -8,7 +8,8 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useAccountServices } from '../../context/AccountServicesContext';
 import { useServices } from '../../context/ServicesContext';
-import { estimateMaxHr, PROFILE_LIMITS, type Profile } from '../../domain/profile';
+import { getBirthYearRange } from '../../domain/birthYear';
+import { estimateMaxHr, type Profile } from '../../domain/profile';
 import { useLocalMutation } from '../../hooks/useLocalQuery';
 import { ProfileFields } from './ProfileFields';
 import { SwitchAccountButton } from './SwitchAccountButton';
@@ -27,11 +28,11 @@ export function OnboardingScreen(): ReactElement {
   const submitForm = form.handleSubmit((profile) => save.mutate(profile));
 
   function prefillMaxHr(birthYearText: string): void {
-    const ageYears = currentYear - Number(birthYearText);
-    const isValidAge =
-      ageYears >= PROFILE_LIMITS.ageYears.min && ageYears <= PROFILE_LIMITS.ageYears.max;
-    if (isValidAge && !form.getFieldState('maxHr').isTouched) {
-      form.setValue('maxHr', String(estimateMaxHr(ageYears)), { shouldValidate: true });
+    const birthYear = Number(birthYearText);
+    const { min, max } = getBirthYearRange(currentYear);
+    if (birthYear >= min && birthYear <= max && !form.getFieldState('maxHr').isTouched) {
+      const maxHr = estimateMaxHr(currentYear - birthYear);
+      form.setValue('maxHr', String(maxHr), { shouldValidate: true });
     }
   }
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -16,7 +17,7 @@ import { SocialSignInButtons } from './SocialSignInButtons';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
-  const accountState = useServices().accountManager.store.getState();
+  const accountState = useStore(useServices().accountManager.store);
   const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
 
   return (

@@ -14,7 +14,9 @@ export function describeRequestError(t: TFunction, error: Error, nowMs: number):
   if (error instanceof NetworkError) return t('account.errors.network');
   if (error instanceof ApiError && error.reply?.retryAt !== undefined) {
     const waitMin = Math.ceil((Date.parse(error.reply.retryAt) - nowMs) / 60_000);
-    return t('account.errors.rateLimited', { count: Math.max(1, waitMin) });
+    return waitMin > 60
+      ? t('account.errors.rateLimitedHours', { count: Math.ceil(waitMin / 60) })
+      : t('account.errors.rateLimited', { count: Math.max(1, waitMin) });
   }
   const code = EXPLAINED_CODES.find((candidate) => hasErrorCode(error, candidate));
   return t(`account.errors.${code ?? 'unknown'}`);

@@ -33,13 +33,9 @@ function createHeightField(t: TFunction, units: UnitSystem): z.ZodType<number, s
 export function createProfileFormSchema(
   t: TFunction,
   units: UnitSystem,
-  currentYear: number,
+  birthYearRange: { min: number; max: number },
 ): z.ZodType<Profile, ProfileFormValues> {
-  const { ageYears } = PROFILE_LIMITS;
-  const limits = {
-    ...PROFILE_LIMITS,
-    birthYear: { min: currentYear - ageYears.max, max: currentYear - ageYears.min },
-  };
+  const limits = { ...PROFILE_LIMITS, birthYear: birthYearRange };
 
   function getIntegerRule(
     field: 'birthYear' | 'maxHr' | 'restingHr' | 'thresholdPowerW',

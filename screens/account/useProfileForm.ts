@@ -3,6 +3,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
+import { getBirthYearRange } from '../../domain/birthYear';
 import type { Profile } from '../../domain/profile';
 import {
   createProfileFormSchema,
@@ -20,11 +21,15 @@ export function useProfileForm(
   initialProfile: Partial<Profile> & Pick<Profile, 'units'>,
 ): ProfileForm {
   const { t, i18n } = useTranslation();
-  const currentYear = useCurrentYear();
+  const birthYearRange = getBirthYearRange(useCurrentYear(), initialProfile.birthYear);
   return useForm<ProfileFormValues, unknown, Profile>({
     defaultValues: formatProfileFormValues(t, i18n.language, initialProfile),
     // The rules depend on the `units` field, so the schema is built for each validation.
     resolver: (values, context, options) =>
-      zodResolver(createProfileFormSchema(t, values.units, currentYear))(values, context, options),
+      zodResolver(createProfileFormSchema(t, values.units, birthYearRange))(
+        values,
+        context,
+        options,
+      ),
   });
 }

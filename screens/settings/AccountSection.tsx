@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -11,14 +10,15 @@ import { Section } from '../../components/Section';
 import { useAccountServices } from '../../context/AccountServicesContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useHasLiveSession } from '../../hooks/useLiveSession';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { accountManager, showConfirmation } = useServices();
-  const { account, recorder } = useAccountServices();
-  const isSessionRunning = useStore(recorder.store, (state) => state.live !== undefined);
+  const { account } = useAccountServices();
+  const hasLiveSession = useHasLiveSession();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const signOut = useAction(async () => {
     const isConfirmed = await showConfirmation({
@@ -43,16 +43,16 @@ export function AccountSection(): ReactElement {
       <Button
         variant="outline"
         label={t('account.signOut')}
-        isDisabled={isSessionRunning}
+        isDisabled={hasLiveSession}
         onPress={signOut.mutate}
       />
       <Button
         variant="dangerOutline"
         label={t('account.delete')}
-        isDisabled={isSessionRunning}
+        isDisabled={hasLiveSession}
         onPress={() => setIsDeleteSheetOpen(true)}
       />
-      {isSessionRunning && (
+      {hasLiveSession && (
         <AppText variant="label" tone="secondaryText" isCentered>
           {t('account.endWorkoutFirst')}
         </AppText>

@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import { deleteServerAccount, revokeTokens } from '../../api/accountApi';
+import { deleteServerAccount, fetchProfile, revokeTokens } from '../../api/accountApi';
+import { hasErrorCode } from '../../api/errors';
+import type { BackendClient } from '../../api/httpClient';
 import type { SignInRequest } from '../../api/schemas/auth';
 import type { Unsubscribe } from '../../utils/Emitter';
 import { TaskQueue } from '../../utils/TaskQueue';
@@ -25,6 +27,7 @@ export class AccountManager {
   readonly store = createStore<AccountState>(() => ({ status: 'loading' }));
   private readonly queue = new TaskQueue();
   private readonly subscriptions: Unsubscribe[] = [];
+  private isDeletionSent = false;
 
   constructor(private readonly services: SharedServices) {}
 
@@ -72,13 +75,29 @@ export class AccountManager {
   }
 
   async deleteAccount({ account, accountStorage, backendClient }: AccountServices): Promise<void> {
-    await deleteServerAccount(backendClient);
+    await this.requestDeletion(backendClient);
     await this.closeAccount({ isExpired: false });
     await accountStorage.closeStorage('all');
     await this.services.deleteDatabase(getDatabaseName(account.id));
   }
 
+  /**
+   * A deletion revokes the tokens, so a retry after a lost reply gets 401. The profile request tells
+   * that case apart from tokens that had expired before any deletion was sent.
+   */
+  private async requestDeletion(backendClient: BackendClient): Promise<void> {
+    try {
+      await fetchProfile(backendClient);
+      this.isDeletionSent = true;
+      await deleteServerAccount(backendClient);
+    } catch (error) {
+      const isAlreadyDeleted = this.isDeletionSent && hasErrorCode(error, 'unauthorized');
+      if (!isAlreadyDeleted) throw error;
+    }
+  }
+
   private async openAccount(credentials: Credentials): Promise<void> {
+    this.isDeletionSent = false;
     const accountServices = await createAccountServices(this.services, credentials);
     this.subscriptions.push(
       accountServices.backendClient.events.subscribe((event) => {

@@ -98,7 +98,8 @@ export class ProfileSync {
 
   private async exchangeProfile(): Promise<void> {
     const { backendClient } = this.options;
-    const baseProfile = (await fetchProfile(backendClient)) ?? this.store.getState().profile;
+    const serverProfile = await fetchProfile(backendClient);
+    const baseProfile = serverProfile ?? this.store.getState().profile;
     if (!baseProfile) {
       this.store.setState({ needsOnboarding: true });
       return;
@@ -106,7 +107,9 @@ export class ProfileSync {
 
     const sentChanges = this.unsentChanges;
     const mergedProfile = { ...baseProfile, ...sentChanges };
-    if (Object.keys(sentChanges).length > 0) await putProfile(backendClient, mergedProfile);
+    if (!serverProfile || Object.keys(sentChanges).length > 0) {
+      await putProfile(backendClient, mergedProfile);
+    }
     // An edit during the request replaced the object and queued another exchange.
     if (this.unsentChanges === sentChanges) this.unsentChanges = {};
     await this.saveProfile({ ...mergedProfile, ...this.unsentChanges });

@@ -58,6 +58,14 @@ describe('Profile', () => {
     });
   });
 
+  test('saves an edit after the user turns 101', async () => {
+    const { phone } = await openSettings({ profile: { birthYear: 1926 } });
+    await pressButton('Profile');
+    await enterText('Height (cm)', '165');
+    await pressButton('Save');
+    expect(phone.backend.profile?.heightCm).toBe(165);
+  });
+
   test('keeps typed text when the user declines to discard it', async () => {
     await openSettings();
     await pressButton('Profile');

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Button } from 'react-native';
 
+import { createErrorReply } from '../../dev/fakes/FakeBackend';
 import { TEST_CODE, TEST_EMAIL } from '../../dev/testLogin';
 import type { SocialSignIn } from '../../services/account/SocialSignIn';
 import { TEST_PROFILE } from '../support/createTestContext';
@@ -63,11 +64,29 @@ describe('Sign-in', () => {
     expect(screen.getByText('Too many tries. Wait 15 minutes and try again.')).toBeOnTheScreen();
   });
 
+  test('shows a wait time over an hour in hours', async () => {
+    const { phone } = await renderSignIn();
+    phone.backend.setRoute('POST /auth/email-codes', () =>
+      createErrorReply(429, 'rateLimited', '2027-03-10T17:30:00Z'),
+    );
+    await requestCode();
+    expect(screen.getByText('Too many tries. Wait 10 hours and try again.')).toBeOnTheScreen();
+  });
+
   test('shows the reason for a refused code', async () => {
     await renderSignIn();
     await requestCode();
     await enterText('6-digit code', '000000');
     expect(screen.getByText(/That code is wrong or has expired/)).toBeOnTheScreen();
+  });
+
+  test('removes Retry when the code is edited', async () => {
+    const { phone } = await renderSignIn();
+    await requestCode();
+    phone.backend.mode = 'offline';
+    await enterText('6-digit code', TEST_CODE);
+    await enterText('6-digit code', TEST_CODE.slice(0, 5));
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
   test('accepts a pasted code that contains spaces', async () => {

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 
 import * as z from 'zod';
 
-import { NetworkError } from '../../../api/errors';
+import { ApiError, NetworkError } from '../../../api/errors';
 import { TEST_ACCOUNT } from '../../../dev/testLogin';
 import { buildSession, storeSession } from '../../support/buildSession';
 import { TEST_PROFILE } from '../../support/createTestContext';
@@ -14,6 +14,10 @@ async function launchWithSession() {
   const app = await launchSignedIn({ preferences: { appearance: 'dark' } });
   await storeSession(app.accountServices.database, buildSession({ id: 'stored' }));
   return { ...app, accountManager: app.services.accountManager };
+}
+
+function listAccountFiles(directory: string) {
+  return readdirSync(directory).filter((name) => name.includes(TEST_ACCOUNT.id));
 }
 
 describe('launch', () => {
@@ -108,7 +112,7 @@ describe('deleteAccount', () => {
   test('removes the database file', async () => {
     const { phone, accountManager, accountServices } = await launchWithSession();
     await accountManager.deleteAccount(accountServices);
-    expect(readdirSync(phone.directory)).toEqual([]);
+    expect(listAccountFiles(phone.directory)).toEqual([]);
   });
 
   test('removes every stored value of the account', async () => {
@@ -116,6 +120,28 @@ describe('deleteAccount', () => {
     await accountManager.deleteAccount(accountServices);
     const keys = await phone.keyValueStorage.getAllKeys();
     expect(keys.filter((key) => key.includes(TEST_ACCOUNT.id))).toEqual([]);
+  });
+
+  test('removes the database file on a retry after a lost reply', async () => {
+    const { phone, accountManager, accountServices } = await launchWithSession();
+    phone.backend.setRoute('DELETE /account', () => {
+      phone.auth.revokeTokens();
+      throw new TypeError('Network request failed');
+    });
+    await expect(accountManager.deleteAccount(accountServices)).rejects.toThrow(NetworkError);
+    await accountManager.deleteAccount(accountServices);
+    expect(listAccountFiles(phone.directory)).toEqual([]);
+  });
+
+  test('keeps the database file when the tokens had expired before an offline attempt', async () => {
+    const { phone, accountManager, accountServices } = await launchWithSession();
+    phone.auth.revokeTokens();
+    phone.backend.mode = 'offline';
+    await expect(accountManager.deleteAccount(accountServices)).rejects.toThrow(NetworkError);
+    phone.backend.mode = 'online';
+    await expect(accountManager.deleteAccount(accountServices)).rejects.toThrow(ApiError);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(listAccountFiles(phone.directory)).toContain(`${TEST_ACCOUNT.id}.db`);
   });
 
   test('keeps the sessions when the server is unreachable', async () => {

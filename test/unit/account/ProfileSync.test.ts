@@ -30,6 +30,14 @@ test('keeps a field that another phone changed in the meantime', async () => {
   expect(accountServices.getProfile()).toMatchObject({ maxHr: 180, heightCm: 175 });
 });
 
+test('sends the stored profile to a server that has none', async () => {
+  const { phone, accountServices } = await launchSignedIn();
+  await accountServices.syncPendingData();
+  phone.backend.profile = undefined;
+  await accountServices.syncPendingData();
+  expect(phone.backend.profile).toEqual(TEST_PROFILE);
+});
+
 test('keeps an edit made while a PUT is in flight', async () => {
   const { phone, accountServices } = await editProfileOffline();
   phone.backend.setRoute('PUT /profile', async ({ body }) => {
