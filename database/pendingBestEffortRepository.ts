@@ -34,14 +34,15 @@ export async function dequeueSession(executor: SqlExecutor, sessionId: string): 
 /** Oldest first. */
 export async function listEffortSamples(
   executor: SqlExecutor,
-  { id, durationS }: Session,
+  sessionId: string,
 ): Promise<EffortSample[]> {
   const samples: EffortSample[] = [];
-  for (let startS = 0; startS < durationS; startS += SAMPLE_PAGE_SIZE) {
+  // A page that is not full is the last one.
+  for (let startS = 0; samples.length === startS; startS += SAMPLE_PAGE_SIZE) {
     const rows = await executor.getRows<EffortSampleRow>(
       `SELECT distance_m, speed_kmh, power_w FROM sample
        WHERE session_id = ? AND t >= ? AND t < ? ORDER BY t`,
-      [id, startS, startS + SAMPLE_PAGE_SIZE],
+      [sessionId, startS, startS + SAMPLE_PAGE_SIZE],
     );
     for (const row of rows) {
       samples.push({

@@ -13,7 +13,7 @@ import type { Session } from '../../domain/session/types';
 
 /** Calculates and stores the best efforts and splits of a pending session. */
 export async function analyzeSession(database: Database, session: Session): Promise<void> {
-  const samples = await listEffortSamples(database, session);
+  const samples = await listEffortSamples(database, session.id);
   const curve = buildDistanceCurve(samples);
   const efforts = calculateBestEfforts(session, samples, curve);
 

@@ -140,6 +140,14 @@ describe('a session analysis', () => {
     });
   });
 
+  test.each([3600, 3650])('covers every page of the samples of a %i s ride', async (durationS) => {
+    const { saveRides, personalRecords } = await createHarness();
+    const ride = buildRide(1, 200, { durationS });
+    await saveRides(ride);
+    const { splits } = await personalRecords.getSessionAnalysis(ride.session, 'kilometer');
+    expect(splits.at(-1)?.endDistanceM).toBe(durationS * 10);
+  });
+
   test('reads no samples once it is stored', async () => {
     const { connection, saveRides, getPowerEffort } = await createHarness();
     const ride = buildRide(1, 200);
