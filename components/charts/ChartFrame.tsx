@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { SPACING } from '../../context/theme';
@@ -65,7 +65,7 @@ export function ChartFrame({
         {children({ scaleX, scaleY })}
       </Svg>
       {yAxis.ticks.map(({ value, label }) => (
-        <TickLabel key={value} label={label} style={{ top: scaleY(value) - LABEL_HEIGHT / 2 }} />
+        <TickLabel key={value} label={label} left={0} top={scaleY(value) - LABEL_HEIGHT / 2} />
       ))}
       {xAxis.ticks.map(({ value, label }) => {
         const minWidth = estimateLabelWidth(label.length);
@@ -74,7 +74,9 @@ export function ChartFrame({
           <TickLabel
             key={value}
             label={label}
-            style={[styles.xLabel, { left: labelLeft, minWidth }]}
+            left={labelLeft}
+            top={height - LABEL_HEIGHT}
+            minWidth={minWidth}
           />
         );
       })}
@@ -91,25 +93,37 @@ export function getPlotInsets(
   return { left: estimateLabelWidth(labelLength), right: PLOT_INSET };
 }
 
-function TickLabel({ label, style }: { label: string; style: StyleProp<TextStyle> }): ReactElement {
+interface TickLabelProps {
+  label: string;
+  left: number;
+  top: number;
+  minWidth?: number;
+}
+
+/** Memoised, because a live chart renders each second while its labels rarely change. */
+const TickLabel = memo(function TickLabel({ label, ...position }: TickLabelProps): ReactElement {
   return (
     <AppText
       variant="caption"
       tone="secondaryText"
       numberOfLines={1}
       maxFontSizeMultiplier={1.1}
-      style={[styles.label, style]}
+      style={[styles.label, position]}
     >
       {label}
     </AppText>
   );
-}
+});
 
 function estimateLabelWidth(characterCount: number): number {
   return characterCount * LABEL_CHARACTER_WIDTH + SPACING.sm;
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', lineHeight: LABEL_HEIGHT, fontVariant: ['tabular-nums'] },
-  xLabel: { bottom: 0, textAlign: 'center' },
+  label: {
+    position: 'absolute',
+    lineHeight: LABEL_HEIGHT,
+    textAlign: 'center',
+    fontVariant: ['tabular-nums'],
+  },
 });

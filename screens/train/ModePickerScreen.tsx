@@ -58,6 +58,16 @@ export function ModePickerScreen({
     );
   }
 
+  // A program that was chosen on Programs comes first, so that a small screen shows it.
+  const isProgramPreselected = route.params?.programId !== undefined;
+  const programSelector = (
+    <ProgramSelector
+      machineKind={machine.machineKind}
+      programId={programId}
+      onChange={setProgramId}
+    />
+  );
+
   return (
     <Screen
       title={t('modePicker.title')}
@@ -73,6 +83,7 @@ export function ModePickerScreen({
           ])}
         </AppText>
       </View>
+      {isProgramPreselected && programSelector}
       <View role="radiogroup" aria-label={t('modes.label')} style={styles.modes}>
         {TRACKING_MODES.map((mode) => (
           <ModeCard
@@ -87,11 +98,7 @@ export function ModePickerScreen({
         </AppText>
       </View>
       <StrapRow />
-      <ProgramSelector
-        machineKind={machine.machineKind}
-        programId={programId}
-        onChange={setProgramId}
-      />
+      {!isProgramPreselected && programSelector}
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 import type { MachineKind } from '../../domain/machine';
 import type { InstantMetric, MetricValues, Session } from '../../domain/session/types';
 import { formatDuration, type Formatter, type Quantity } from '../../utils/Formatter';
-import { joinDetails } from './joinDetails';
 
 /** `pace` is another way to show `speedKmh`. */
 export type DisplayMetric = InstantMetric | 'pace';
@@ -43,10 +42,7 @@ export function formatSessionStart(
   formatter: Formatter,
   { localDate, startedAtMs, utcOffsetMin }: Session,
 ): string {
-  return joinDetails([
-    formatter.formatDate(localDate),
-    formatter.formatTime(startedAtMs, utcOffsetMin),
-  ]);
+  return `${formatter.formatDate(localDate)}, ${formatter.formatTime(startedAtMs, utcOffsetMin)}`;
 }
 
 export function describeMetric(

@@ -42,8 +42,8 @@ describe('History', () => {
   test('lists sessions newest first', async () => {
     await renderHistory([ROW, RIDE]);
     expect(listRowLabels()).toEqual([
-      'Bike, 09/03/2027 · 18:00, 30:00, 16.09 km',
-      'Rower, 20/02/2027 · 10:30, 8:00, 2,000 m',
+      'Bike, 09/03/2027, 18:00, 30:00, 16.09 km',
+      'Rower, 20/02/2027, 10:30, 8:00, 2,000 m',
     ]);
   });
 
@@ -52,7 +52,7 @@ describe('History', () => {
       profile: { units: 'imperial' },
       preferences: { dateFormat: 'monthFirst', timeFormat: '12h' },
     });
-    expect(listRowLabels()).toEqual(['Bike, 03/09/2027 · 6:00 PM, 30:00, 10.00 mi']);
+    expect(listRowLabels()).toEqual(['Bike, 03/09/2027, 6:00 PM, 30:00, 10.00 mi']);
   });
 
   test('filters by machine kind', async () => {

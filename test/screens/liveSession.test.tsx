@@ -1,6 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import { render, screen, within } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { DeviceEventEmitter, Linking } from 'react-native';
 
+import { App } from '../../App';
 import type { MachineOptions } from '../simulator/ftms/machineConfig';
 import { launchServices, type LaunchOptions } from '../support/launchServices';
 import {
@@ -103,6 +105,19 @@ describe('the live views', () => {
     );
   });
 
+  test("leave a standstill out of a rower's pace chart", async () => {
+    const { phone } = await renderApp();
+    const rower = phone.bleTransport.addMachine('rower');
+    rower.setMetrics({ speedKmh: 15 });
+    await startWorkout(rower, { mode: 'diagram' });
+    await recordSeconds(10);
+    rower.setMetrics({ speedKmh: 0, cadence: 0, powerW: 0 });
+    await recordSeconds(10);
+    expect(
+      screen.getByLabelText('Pace chart over 0:20: between 2:00 /500 m and 2:00 /500 m'),
+    ).toBeOnTheScreen();
+  });
+
   test('show the zone band after a strap is added', async () => {
     const { phone } = await recordRide(2, { profile: { maxHr: 200 } });
     const strap = phone.bleTransport.addStrap({ hr: 140 });
@@ -129,6 +144,15 @@ describe('Pause and End', () => {
     await pressDialogButton('Discard');
     expect(await accountServices.sessionLibrary.getLatestSession()).toBeUndefined();
     expect(screen.getByText('Ready when you are')).toBeOnTheScreen();
+  });
+
+  test('End stops a belt before the prompt is answered', async () => {
+    const { phone } = await renderApp();
+    const treadmill = phone.bleTransport.addMachine('treadmill');
+    treadmill.setMetrics({ speedKmh: 10 });
+    await startWorkout(treadmill);
+    await pressButton('End');
+    expect(treadmill.commands.at(-1)?.type).toBe('stop');
   });
 
   test('"Keep going" continues the recording', async () => {
@@ -184,6 +208,24 @@ describe('leaving Live Session', () => {
     await advanceTime(5000);
     await pressButton('Return to workout, Recording, 0:15');
     expect(screen.getByLabelText('Power: 150 W')).toBeOnTheScreen();
+  });
+
+  test('for a screen that covers the tabs stops the render of each packet', async () => {
+    const { services } = await recordRide(5);
+    const onRender = jest.fn();
+    screen.unmount();
+    render(
+      <Profiler id="app" onRender={onRender}>
+        <App services={services} />
+      </Profiler>,
+    );
+    await advanceTime(0);
+    await pressButton('Settings');
+    await advanceTime(2000);
+
+    onRender.mockClear();
+    await advanceTime(5000);
+    expect(onRender).not.toHaveBeenCalled();
   });
 
   test('by unmounting App loses no sample', async () => {

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -22,9 +23,15 @@ export const DeletableSessionRow = memo(function DeletableSessionRow({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const navigation = useNavigation();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
   const deleteSession = useDeleteSession(session.id);
+
+  function openSummary(): void {
+    // The release of a swipe can arrive as a press.
+    if (!isSwiped) navigation.navigate('SessionSummary', { sessionId: session.id });
+  }
 
   function requestDeletion(): void {
     swipeableRef.current?.close();
@@ -54,20 +61,17 @@ export const DeletableSessionRow = memo(function DeletableSessionRow({
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
     >
-      {/* The release of a swipe must not count as a press on the row. */}
-      <View style={isSwiped && styles.swipedRow}>
-        <SessionRow
-          session={session}
-          accessibilityActions={[{ name: 'delete', label: t('history.delete.label') }]}
-          onAccessibilityAction={requestDeletion}
-        />
-      </View>
+      <SessionRow
+        session={session}
+        onPress={openSummary}
+        accessibilityActions={[{ name: 'delete', label: t('history.delete.label') }]}
+        onAccessibilityAction={requestDeletion}
+      />
     </ReanimatedSwipeable>
   );
 });
 
 const styles = StyleSheet.create({
-  swipedRow: { pointerEvents: 'none' },
   deleteButton: {
     minWidth: 84,
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ const RECENT_SESSION_COUNT = 3;
 
 export function RecentSessions(): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { sessionLibrary } = useAccountServices();
   const { data: firstPage } = useLocalQuery(['recentSessions'], () =>
     sessionLibrary.listSessions(),
@@ -19,7 +21,11 @@ export function RecentSessions(): ReactElement | null {
   return (
     <Section title={t('train.recent')}>
       {firstPage.sessions.slice(0, RECENT_SESSION_COUNT).map((session) => (
-        <SessionRow key={session.id} session={session} />
+        <SessionRow
+          key={session.id}
+          session={session}
+          onPress={() => navigation.navigate('SessionSummary', { sessionId: session.id })}
+        />
       ))}
     </Section>
   );

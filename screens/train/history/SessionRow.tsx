@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
@@ -12,13 +11,17 @@ import { formatDuration } from '../../../utils/Formatter';
 import { joinDetails } from '../joinDetails';
 import { describeMainTotal, formatSessionStart } from '../metricDisplay';
 
-/** Opens the summary of `session`. */
+interface SessionRowProps extends AccessibilityProps {
+  session: Session;
+  onPress: () => void;
+}
+
 export function SessionRow({
   session,
+  onPress,
   ...accessibilityProps
-}: { session: Session } & AccessibilityProps): ReactElement {
+}: SessionRowProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatter = useFormatter();
 
   const title = t(`deviceKinds.${session.machineKind}`);
@@ -41,7 +44,7 @@ export function SessionRow({
           </AppText>
         </View>
       }
-      onPress={() => navigation.navigate('SessionSummary', { sessionId: session.id })}
+      onPress={onPress}
     />
   );
 }

@@ -33,6 +33,15 @@ export function LiveSessionScreen(): ReactElement {
   if (mode === undefined) return <Screen isScrollable={false}>{null}</Screen>;
 
   const ModeView = MODE_VIEWS[mode];
+  // Momentum Quest cannot be played while its gauge is out of view.
+  const isModeViewFirst = mode === 'quest';
+  const statusCards = (
+    <>
+      <ProgramProgress />
+      <ZoneBand />
+    </>
+  );
+
   return (
     <Screen isScrollable={false} footer={<LiveFooter />}>
       <LiveHeader />
@@ -40,8 +49,7 @@ export function LiveSessionScreen(): ReactElement {
       <ScrollView contentContainerStyle={styles.content}>
         <ControlNotices />
         <ModeSwitcher selectedMode={mode} />
-        <ProgramProgress />
-        <ZoneBand />
+        {!isModeViewFirst && statusCards}
         {isWaitingForData ? (
           <EmptyState
             icon="walk"
@@ -51,6 +59,7 @@ export function LiveSessionScreen(): ReactElement {
         ) : (
           <ModeView />
         )}
+        {isModeViewFirst && statusCards}
         <ControlsPanel />
         <StrapRow safetyControls={<BeltButton />} />
       </ScrollView>

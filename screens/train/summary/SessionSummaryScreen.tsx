@@ -48,9 +48,9 @@ export function SessionSummaryScreen({
       <>
         <EndReasonBanner sessionId={sessionId} />
         <SessionOverview session={session} />
-        <SessionRecords session={session} />
         <SessionAverages session={session} />
         <QuestResults session={session} />
+        <SessionRecords session={session} />
         <ZoneDurations session={session} />
         <SessionCharts session={session} />
         <HealthSyncStatus session={session} />
