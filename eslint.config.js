@@ -95,10 +95,11 @@ module.exports = defineConfig([
         'error',
         {
           allow: [
+            'htmlEntities',
             {
               from: 'package',
               package: 'fast-xml-parser',
-              name: ['XMLValidator', 'XMLBuilder', 'htmlEntities'],
+              name: ['XMLValidator', 'XMLBuilder'],
             },
           ],
         },
