@@ -68,6 +68,16 @@ test('hides an old plan after its allergen is added to the profile', async () =>
   expect(screen.queryByText(/salmon/i)).toBeNull();
 });
 
+test('regenerates a plan for an allergy that was added on another phone', async () => {
+  const phone = await renderWithPeanutAllergy(SAFE_PLAN);
+  await pressControl('tab', 'Coach');
+  phone.coach.dietaryProfile = { allergies: ['fish'], preferences: [] };
+  await pressButton('Meal plan');
+  expect(listRequestBodies(phone.backend, '/regeneration')).toEqual([
+    { rejectedTerms: ['salmon'] },
+  ]);
+});
+
 test('hides a stored plan without a dietary profile', async () => {
   const { phone } = await renderApp();
   phone.coach.addExchange({ kind: 'mealPlan', text: '' });
