@@ -66,7 +66,7 @@ export class VoiceCues {
   }
 
   /** Uses words, because speech engines read "10:05" as a time of day. */
-  private describeDuration(durationS: number): string {
+  describeDuration(durationS: number): string {
     const parts = [
       { translationKey: 'voice.hours', count: Math.floor(durationS / 3600) },
       { translationKey: 'voice.minutes', count: Math.floor(durationS / 60) % 60 },
