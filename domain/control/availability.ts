@@ -9,7 +9,7 @@ export interface MachineDescription {
 }
 
 /** The reason why a setting accepts no command. */
-export type Restriction = 'unsupported' | 'calibrationRequired' | 'overspeed' | 'unsafeIncline';
+type Restriction = 'unsupported' | 'calibrationRequired' | 'overspeed' | 'unsafeIncline';
 
 /** The belt rules also apply to a treadmill that the user has labelled as another kind. */
 export function hasBelt({ machineKind, capabilities }: MachineDescription): boolean {

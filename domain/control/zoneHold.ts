@@ -51,9 +51,12 @@ export function calculateNextLoad(input: LoadInput): number | undefined {
 }
 
 /** Returns a signed number of steps, from -2 to 2. */
-function calculateStepCount({ zone, samples }: LoadInput): number {
+function calculateStepCount({ setting, zone, samples }: LoadInput): number {
   const hr = calculateMeanHr(samples.slice(-AVERAGED_SAMPLE_COUNT));
   if (hr === undefined) return 0;
+  // One resistance level can move the heart rate by a whole zone, so it is not centred.
+  if (setting === 'resistance' && hr >= zone.minBpm && hr <= zone.maxBpm) return 0;
+
   const earlierHr = calculateMeanHr(samples.slice(0, AVERAGED_SAMPLE_COUNT)) ?? hr;
   const slopeBpmPerS = (hr - earlierHr) / (ADJUSTMENT_INTERVAL_S - AVERAGED_SAMPLE_COUNT);
   const projectedHr = hr + slopeBpmPerS * PROJECTION_DURATION_S;

@@ -45,7 +45,7 @@ export class BeltStarter {
 
   /** Returns whether the countdown began. */
   startCountdown(): boolean {
-    const { monitor, preferences, store } = this.options;
+    const { monitor, preferences, queue, store } = this.options;
     const { machine, beltPhase } = monitor;
     const canStart = hasControllableBelt(machine) && machine?.status === 'connected';
     if (!canStart || beltPhase !== 'stationary' || this.stage !== 'idle') return false;
@@ -55,6 +55,8 @@ export class BeltStarter {
     store.setState({ speedLimitCause: isSpeedLimited ? 'beltStart' : undefined });
     if (isSpeedLimited) return false;
 
+    // The start command would wait behind an unanswered target, and move the belt late.
+    queue.dropRequests();
     this.stage = 'countdown';
     this.countdown.startCountdown((isOnTime) => {
       if (isOnTime) void this.sendStart();

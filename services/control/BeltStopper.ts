@@ -13,6 +13,7 @@ const DECELERATION_TIMEOUT_MS = 5000;
 /** Sends the stop command past the queue, and reports a stop that the machine does not confirm. */
 export class BeltStopper {
   private stopSentAtMs?: number;
+  private hasIgnoredConfirmedStop = false;
 
   constructor(private readonly context: ControlContext) {
     const { monitor } = context;
@@ -37,8 +38,9 @@ export class BeltStopper {
     const result = await pendingResult;
     if (monitor.beltPhase === 'stationary') return;
     const isSlowing = (speed.report?.value ?? Infinity) < speedBeforeKmh - NOISE_TOLERANCE;
-    monitor.isStopConfirmed ||= result === 'accepted' || isSlowing;
-    if (!monitor.isStopConfirmed) this.reportUnconfirmedStop();
+    const isAnswered = result === 'accepted' || monitor.isStopConfirmed;
+    if (isSlowing || (isAnswered && !this.hasIgnoredConfirmedStop)) monitor.confirmStop();
+    else this.reportUnconfirmedStop();
   }
 
   private checkDeceleration(report: SettingReport): void {
@@ -46,6 +48,7 @@ export class BeltStopper {
     const isOverdue =
       getElapsedMs(this.stopSentAtMs, report.receivedAtMs) >= DECELERATION_TIMEOUT_MS;
     if (isOverdue && getSteadyDurationMs(report) >= DECELERATION_TIMEOUT_MS) {
+      this.hasIgnoredConfirmedStop = true;
       this.reportUnconfirmedStop();
     }
   }
@@ -58,6 +61,7 @@ export class BeltStopper {
   private endStop(): void {
     const { store } = this.context;
     this.stopSentAtMs = undefined;
+    this.hasIgnoredConfirmedStop = false;
     if (store.getState().isStopUnconfirmed) store.setState({ isStopUnconfirmed: false });
   }
 }

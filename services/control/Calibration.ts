@@ -24,8 +24,7 @@ import type { ControlContext } from './types';
 const SETTLING_DURATION_MS = 4000;
 const STEP_TIMEOUT_MS = 60_000;
 
-export type CalibrationFailure =
-  'interrupted' | 'linkLost' | 'rejected' | 'timeout' | 'inconclusive';
+type CalibrationFailure = 'interrupted' | 'linkLost' | 'rejected' | 'timeout' | 'inconclusive';
 
 export type CalibrationStep =
   | { name: 'idle' }

@@ -31,9 +31,8 @@ export class MachineMonitor {
   readonly consoleChanges = new Emitter<ManualChange>();
   readonly updates = new Emitter();
   readonly settings: Record<MachineSetting, SettingTracker>;
-  /** True while the belt slows down after a stop that the machine reported or accepted. */
-  isStopConfirmed = false;
   private phase: BeltPhase = 'stationary';
+  private hasStopConfirmation = false;
   private cancelSilenceTimer?: CancelTimer;
   private readonly subscriptions: Unsubscribe[];
 
@@ -66,6 +65,11 @@ export class MachineMonitor {
     return this.phase;
   }
 
+  /** True while the belt slows down after a stop that the machine reported or accepted. */
+  get isStopConfirmed(): boolean {
+    return this.hasStopConfirmation;
+  }
+
   /** Some treadmills start on a speed command, also while they slow down after their stop key. */
   get canBeltAcceptSpeed(): boolean {
     return this.getRunningSpeedReport()?.isPredictable === true;
@@ -92,6 +96,10 @@ export class MachineMonitor {
   recordStop(): void {
     this.setPhase(this.phase === 'stationary' ? 'stationary' : 'stopping');
     this.interruptions.emit();
+  }
+
+  confirmStop(): void {
+    this.hasStopConfirmation = this.phase === 'stopping';
   }
 
   dispose(): void {
@@ -139,8 +147,8 @@ export class MachineMonitor {
       case 'paused':
       case 'safetyKeyRemoved':
       case 'reset':
-        this.isStopConfirmed = true;
         this.recordStop();
+        this.confirmStop();
         break;
       case 'targetChanged':
         this.handleTarget(event.setting, event.value);
@@ -190,7 +198,7 @@ export class MachineMonitor {
 
   private setPhase(phase: BeltPhase): void {
     this.phase = phase;
-    this.isStopConfirmed &&= phase === 'stopping';
+    this.hasStopConfirmation &&= phase === 'stopping';
     this.cancelSilenceTimer?.();
     if (phase === 'stopping' && this.machine?.status === 'connected') {
       this.cancelSilenceTimer = this.options.clock.setTimeout(

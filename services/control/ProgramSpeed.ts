@@ -20,7 +20,10 @@ export class ProgramSpeed {
     const { monitor, queue, store } = this.options;
     const { machine } = monitor;
     const isAllowed = machine !== undefined && !getAutomaticRestriction(machine, 'speedKmh');
-    if (!isEnabled) {
+    if (isEnabled) {
+      // A console without status can have been set faster since the slow-down.
+      this.raiseCap(queue.getRequestedValue('speedKmh') ?? 0);
+    } else {
       this.dropPendingSpeed();
       queue.dropRequests('speedKmh');
     }
@@ -39,10 +42,15 @@ export class ProgramSpeed {
   /** A slow-down from the program's speed sets the cap, and a manual speed above it raises it. */
   applyManualChange({ value, isDecrease }: ManualChange): void {
     const { store } = this.options;
-    const { isProgramSpeedEnabled, programSpeedCapKmh = Infinity } = store.getState();
     this.dropPendingSpeed();
-    const shouldMoveCap = isDecrease ? isProgramSpeedEnabled : value > programSpeedCapKmh;
-    if (shouldMoveCap) store.setState({ programSpeedCapKmh: value });
+    if (!isDecrease) this.raiseCap(value);
+    else if (store.getState().isProgramSpeedEnabled) store.setState({ programSpeedCapKmh: value });
+  }
+
+  private raiseCap(speedKmh: number): void {
+    const { store } = this.options;
+    const { programSpeedCapKmh = Infinity } = store.getState();
+    if (speedKmh > programSpeedCapKmh) store.setState({ programSpeedCapKmh: speedKmh });
   }
 
   private sendPendingSpeed(): void {
@@ -57,6 +65,7 @@ export class ProgramSpeed {
     this.dropPendingSpeed();
     store.setState({ speedLimitCause: speedKmh > speedLimitKmh ? 'program' : undefined });
     const value = floorToRange(Math.min(speedKmh, speedLimitKmh), range);
+    if (value === queue.getRequestedValue('speedKmh')) return;
     queue.enqueueRequest({ setting: 'speedKmh', value, source: 'automatic' });
   }
 }

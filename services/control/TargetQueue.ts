@@ -41,9 +41,9 @@ export class TargetQueue {
   }
 
   canSendTarget(setting: MachineSetting, source: TargetSource): boolean {
-    const { monitor, guard } = this.options;
+    const { monitor, guard, store } = this.options;
     const { machine } = monitor;
-    if (machine?.status !== 'connected') return false;
+    if (machine?.status !== 'connected' || store.getState().countdownS !== undefined) return false;
     const getRestriction = source === 'manual' ? getManualRestriction : getAutomaticRestriction;
     if (getRestriction(machine, setting) !== undefined) return false;
 

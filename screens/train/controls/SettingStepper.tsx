@@ -25,11 +25,13 @@ export function SettingStepper({ machine, setting }: SettingStepperProps): React
   const { machineController } = useAccountServices();
   const isSpeed = setting === 'speedKmh';
   const value = useControlState((state) => state.settingValues[setting]);
-  const needsBeltStart = useControlState((state) => isSpeed && !state.isBeltMoving);
+  const isAwaitingBelt = useControlState((state) =>
+    isSpeed ? !state.isBeltMoving : state.countdownS !== undefined,
+  );
   const isLimited = useControlState((state) => isSpeed && state.speedLimitCause === 'stepper');
   const range = getSettingRanges(machine)[setting];
   const isEnabled =
-    machine.status === 'connected' && !needsBeltStart && !getManualRestriction(machine, setting);
+    machine.status === 'connected' && !isAwaitingBelt && !getManualRestriction(machine, setting);
 
   function canStep(direction: Direction): boolean {
     if (!isEnabled || range === undefined) return false;

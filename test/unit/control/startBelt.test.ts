@@ -131,6 +131,19 @@ describe('startBelt', () => {
     expect(listCommandTypes(machine)).toEqual([]);
   });
 
+  it('is not delayed by unanswered incline commands', async () => {
+    const { machine, machineController } = await startWorkout('treadmill', {
+      machine: { answersCommands: false },
+    });
+    machineController.stepSetting('inclinePct', 1);
+    await advanceSeconds(1);
+    machineController.stepSetting('inclinePct', 1);
+    machineController.startBelt();
+    machineController.stepSetting('inclinePct', 1);
+    await advanceSeconds(3);
+    expect(machine.isRunning).toBe(true);
+  });
+
   it('sends one start for two taps', async () => {
     const { machine, machineController } = await startWorkout('treadmill');
     machineController.startBelt();

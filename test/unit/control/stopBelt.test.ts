@@ -80,6 +80,15 @@ describe('stopBelt', () => {
     expect(alerts).toEqual(['stopUnconfirmed']);
   });
 
+  it('warns again at End on a machine that has ignored an accepted stop', async () => {
+    const { machine, machineController, workoutControls, alerts } = await startRun(6);
+    await machineController.stopBelt();
+    machine.setMetrics({ speedKmh: 6 });
+    await advanceSeconds(6);
+    await workoutControls.endWorkout();
+    expect(alerts).toEqual(['stopUnconfirmed', 'stopUnconfirmed']);
+  });
+
   it('accepts a falling speed in place of an answer', async () => {
     const { machineController, alerts } = await startRun(12, {
       machine: { answersCommands: false },

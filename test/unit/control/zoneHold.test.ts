@@ -22,7 +22,7 @@ async function startHolding(kind: MachineKind, hr: number, options?: WorkoutOpti
 describe('ZoneHold', () => {
   describe.each([
     { kind: 'bike', setting: 'powerW' },
-    { kind: 'elliptical', setting: 'resistance' },
+    { kind: 'rower', setting: 'resistance' },
     { kind: 'treadmill', setting: 'inclinePct' },
   ] as const)('with $setting', ({ kind, setting }) => {
     it.each([
