@@ -19,6 +19,9 @@ const INTEGER_TYPES = {
 /** ASCII text of up to 15 characters, padded with NUL. */
 const STRING_TYPE = { baseType: FitBaseType.String, sizeBytes: 16 };
 
+/** The library's bitwise CRC took half of the encoding time, so it only fills this table. */
+const CRC_BY_BYTE = Array.from({ length: 256 }, (_, byte) => FitEncoder.calculateCRC([byte]));
+
 export interface FitField {
   name: string;
   number: number;
@@ -69,9 +72,9 @@ export class FitWriter {
     appendInteger(header, PROFILE_VERSION, 2);
     appendInteger(header, this.body.length, 4);
     appendText(header, FIT_SIGNATURE.text);
-    appendInteger(header, FitEncoder.calculateCRC(header), CRC_SIZE_BYTES);
+    appendInteger(header, calculateCrc(header), CRC_SIZE_BYTES);
     const bytes = header.concat(this.body);
-    appendInteger(bytes, FitEncoder.calculateCRC(bytes), CRC_SIZE_BYTES);
+    appendInteger(bytes, calculateCrc(bytes), CRC_SIZE_BYTES);
     return new Uint8Array(bytes);
   }
 
@@ -99,4 +102,10 @@ function appendInteger(bytes: number[], value: number, sizeBytes: number): void 
 
 function appendText(bytes: number[], text: string): void {
   for (const character of text) bytes.push(character.charCodeAt(0));
+}
+
+function calculateCrc(bytes: readonly number[]): number {
+  let crc = 0;
+  for (const byte of bytes) crc = (crc >>> 8) ^ (CRC_BY_BYTE[(crc ^ byte) & 0xff] ?? 0);
+  return crc;
 }
