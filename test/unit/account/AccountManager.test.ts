@@ -76,6 +76,14 @@ describe('signOut', () => {
     ).toBeUndefined();
   });
 
+  test('ignores a cache write from a late reply', async () => {
+    const { accountManager, accountServices } = await launchWithSession();
+    const { accountStorage } = accountServices;
+    await accountManager.signOut();
+    await accountStorage.writeValue('cache/value', 1);
+    expect(await accountStorage.readValue('cache/value', z.number())).toBeUndefined();
+  });
+
   test('keeps the sessions for the next sign-in', async () => {
     const { services, accountManager } = await launchWithSession();
     await accountManager.signOut();

@@ -1,14 +1,38 @@
 import { fetchProfile } from '../../../api/accountApi';
+import { profileReplySchema } from '../../../api/schemas/profile';
+import type { FakeBackend } from '../../../dev/fakes/FakeBackend';
 import { launchSignedIn } from '../../support/launchServices';
 import { startBikeSession } from '../../support/startBikeSession';
+
+function countRefreshes(backend: FakeBackend) {
+  return backend.requests.filter(({ route }) => route === 'POST /auth/refresh').length;
+}
 
 test('concurrent 401 replies share one refresh', async () => {
   const { phone, accountServices } = await launchSignedIn();
   phone.auth.expireAccessToken();
   await Promise.all([1, 2, 3].map(() => fetchProfile(accountServices.backendClient)));
-  expect(phone.backend.requests.filter(({ route }) => route === 'POST /auth/refresh')).toHaveLength(
-    1,
-  );
+  expect(countRefreshes(phone.backend)).toBe(1);
+});
+
+test('a 401 that arrives after a completed refresh starts no second refresh', async () => {
+  const { phone, accountServices } = await launchSignedIn();
+  const { backendClient } = accountServices;
+  phone.auth.expireAccessToken();
+  phone.backend.mode = 'slow';
+  const slowRequest = backendClient.sendRequest({
+    method: 'GET',
+    path: '/profile',
+    replySchema: profileReplySchema,
+    timeoutMs: 600_000,
+  });
+  phone.backend.mode = 'online';
+
+  await fetchProfile(backendClient);
+  await jest.advanceTimersByTimeAsync(300_000);
+  await slowRequest;
+
+  expect(countRefreshes(phone.backend)).toBe(1);
 });
 
 test('stores the rotated refresh token', async () => {
