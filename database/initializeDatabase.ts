@@ -23,7 +23,10 @@ export async function initializeDatabase(
   }
 }
 
-async function applyMigrations(database: Database, migrations: readonly string[]): Promise<void> {
+export async function applyMigrations(
+  database: Database,
+  migrations: readonly string[],
+): Promise<void> {
   const [row] = await database.getRows<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = row?.user_version ?? 0;
   if (storedVersion > migrations.length) {
