@@ -5,7 +5,12 @@ import type { RecorderEvent, SessionRecorder } from '../session/types';
 import type { Notifications } from './types';
 
 type AlertType =
-  'disconnected' | 'bluetoothOff' | 'movingWhilePaused' | 'linkLoss' | 'pauseTimeout';
+  | 'disconnected'
+  | 'bluetoothOff'
+  | 'movingWhilePaused'
+  | 'linkLoss'
+  | 'pauseTimeout'
+  | 'interrupted';
 
 export type SessionAlertsOptions = Pick<AccountContext, 'appState' | 'translate'> & {
   recorder: Pick<SessionRecorder, 'store' | 'events'>;
@@ -33,6 +38,8 @@ export class SessionAlerts {
         if (isForeground) this.dismissAlert();
       }),
     ];
+    // An alert outlives the process that posted it.
+    if (appState.getState().isForeground) this.dismissAlert();
   }
 
   dispose(): void {
@@ -44,7 +51,9 @@ export class SessionAlerts {
   }
 
   private handleRecorderEvent(event: RecorderEvent): void {
-    if (event.type === 'movingWhilePaused') this.showAlert('movingWhilePaused');
+    if (event.type === 'movingWhilePaused' || event.type === 'interrupted') {
+      this.showAlert(event.type);
+    }
     if (event.type === 'resumed') this.dismissAlert();
     if (event.type === 'closed') {
       const { session, reason } = event;

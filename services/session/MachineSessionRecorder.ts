@@ -31,7 +31,13 @@ import type {
 
 type MachineSessionRecorderOptions = Pick<
   AccountContext,
-  'clock' | 'createId' | 'database' | 'getProfile' | 'sessionChanges' | 'refreshLocalQueries'
+  | 'appState'
+  | 'clock'
+  | 'createId'
+  | 'database'
+  | 'getProfile'
+  | 'sessionChanges'
+  | 'refreshLocalQueries'
 > & { connectionManager: ConnectionManager };
 
 /** Opens, closes and recovers sessions. A `Recording` runs the one that is open. */
@@ -48,6 +54,7 @@ export class MachineSessionRecorder implements SessionRecorder {
     this.recovery = new SessionRecovery({
       ...options,
       getLiveSessionId: () => this.store.getState().live?.session.id,
+      onInterrupted: () => this.events.emit({ type: 'interrupted' }),
       onNotice: (notice) => this.store.setState({ notice }),
     });
     this.unsubscribeFromChanges = options.sessionChanges.subscribe((change) => {

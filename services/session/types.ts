@@ -47,6 +47,8 @@ export type RecorderEvent =
   | { type: 'paused'; reason: PauseReason }
   | { type: 'resumed' }
   | { type: 'movingWhilePaused' }
+  /** The process started in the background and found a session that can still be continued. */
+  | { type: 'interrupted' }
   /** `session.state` is `ended` or `discarded`. */
   | { type: 'closed'; session: Session; reason: EndReason };
 
@@ -71,7 +73,10 @@ export interface SessionRecorder {
   setMode(mode: TrackingMode): void;
   setQuestResult(result: Pick<Session, 'xp' | 'rivalsBeaten'>): void;
   setAutoPauseSuspended(isSuspended: boolean): void;
-  /** Closes a session that a process death left open, and publishes its notice. */
+  /**
+   * Closes a session that a process death left open, and publishes its notice. In the background,
+   * it defers both until the app is in the foreground.
+   */
   recoverUnfinishedSession(): Promise<void>;
   /** Reopens the notice's session and reconnects its machine. Rejects after the deadline. */
   continueSession(): Promise<void>;

@@ -1,58 +1,9 @@
-import { FakeBackgroundActions } from '../../../dev/fakes/FakeBackgroundActions';
-import { FakeBluetoothAccess } from '../../../dev/fakes/FakeBluetoothAccess';
-import { FakeKeepAwake } from '../../../dev/fakes/FakeKeepAwake';
-import { FakeNotifications } from '../../../dev/fakes/FakeNotifications';
-import { createForegroundService } from '../../../platform/createForegroundService';
-import { createNotifications } from '../../../platform/createNotifications';
-import { createScreenWakeLock } from '../../../platform/createScreenWakeLock';
-import { BackgroundTracker } from '../../../services/background/BackgroundTracker';
-import { createTrainingHarness } from '../../support/createTrainingHarness';
-
-const advanceSeconds = (durationS: number) => jest.advanceTimersByTimeAsync(durationS * 1000);
-
-/** Connects a bike that covers 10 m per second. */
-async function createFixture({ hasForegroundService = true } = {}) {
-  const harness = await createTrainingHarness();
-  const backgroundActions = new FakeBackgroundActions();
-  const bluetoothAccess = new FakeBluetoothAccess();
-  const keepAwake = new FakeKeepAwake();
-  const notifications = new FakeNotifications();
-  const tracker = new BackgroundTracker({
-    ...harness,
-    bluetoothAccess,
-    foregroundService: hasForegroundService
-      ? createForegroundService(backgroundActions, harness.clock)
-      : undefined,
-    notifications: createNotifications(notifications),
-    screenWakeLock: createScreenWakeLock(keepAwake),
-  });
-  const bike = await harness.connectMachine('bike');
-  bike.setMetrics({ speedKmh: 36 });
-
-  return {
-    ...harness,
-    backgroundActions,
-    bluetoothAccess,
-    keepAwake,
-    notifications,
-    tracker,
-    bike,
-    async recordSession(durationS = 5) {
-      harness.recorder.startSession({ mode: 'dashboard' });
-      // The session becomes active at the first packet, after 1 s.
-      await advanceSeconds(durationS + 1);
-    },
-    async setForeground(isForeground: boolean) {
-      harness.appState.setState({ isForeground });
-      await advanceSeconds(0);
-    },
-    listAlertTitles: () => notifications.listVisibleNotifications().map(({ title }) => title),
-  };
-}
+import { advanceSeconds } from '../session/startRide';
+import { createBackgroundHarness } from './createBackgroundHarness';
 
 describe('foreground service', () => {
   test('does not run before a session starts', async () => {
-    const { backgroundActions } = await createFixture();
+    const { backgroundActions } = await createBackgroundHarness();
 
     await advanceSeconds(5);
 
@@ -60,7 +11,7 @@ describe('foreground service', () => {
   });
 
   test('starts before the first packet', async () => {
-    const { backgroundActions, recorder } = await createFixture();
+    const { backgroundActions, recorder } = await createBackgroundHarness();
 
     recorder.startSession({ mode: 'dashboard' });
     await advanceSeconds(0);
@@ -75,7 +26,7 @@ describe('foreground service', () => {
     ['metric', '2:00 · 1.20 km'],
     ['imperial', '2:00 · 0.75 mi'],
   ] as const)('shows elapsed time and distance in %s units', async (units, expectedText) => {
-    const { backgroundActions, recordSession, updateProfile } = await createFixture();
+    const { backgroundActions, recordSession, updateProfile } = await createBackgroundHarness();
     await updateProfile({ units });
 
     await recordSession(120);
@@ -84,7 +35,7 @@ describe('foreground service', () => {
   });
 
   test('keeps running while the session is paused', async () => {
-    const { backgroundActions, recordSession, recorder } = await createFixture();
+    const { backgroundActions, recordSession, recorder } = await createBackgroundHarness();
     await recordSession();
 
     recorder.pauseSession('user');
@@ -94,7 +45,7 @@ describe('foreground service', () => {
   });
 
   test('keeps running while the link is down', async () => {
-    const { backgroundActions, recordSession, bike } = await createFixture();
+    const { backgroundActions, recordSession, bike } = await createBackgroundHarness();
     await recordSession();
 
     bike.powerOff();
@@ -104,7 +55,7 @@ describe('foreground service', () => {
   });
 
   test('skips updates while the text is unchanged', async () => {
-    const { backgroundActions, recordSession, recorder } = await createFixture();
+    const { backgroundActions, recordSession, recorder } = await createBackgroundHarness();
     await recordSession();
     recorder.pauseSession('user');
     const updateNotification = jest.spyOn(backgroundActions, 'updateNotification');
@@ -115,7 +66,7 @@ describe('foreground service', () => {
   });
 
   test.each(['endSession', 'discardSession'] as const)('stops after %s', async (method) => {
-    const { backgroundActions, recordSession, recorder } = await createFixture();
+    const { backgroundActions, recordSession, recorder } = await createBackgroundHarness();
     await recordSession();
 
     await recorder[method]();
@@ -125,7 +76,7 @@ describe('foreground service', () => {
   });
 
   test('stops when the session closed before the service had launched', async () => {
-    const { backgroundActions, recordSession, recorder } = await createFixture();
+    const { backgroundActions, recordSession, recorder } = await createBackgroundHarness();
     backgroundActions.startBehavior = 'deferred';
     await recordSession(1);
     await recorder.discardSession();
@@ -137,7 +88,7 @@ describe('foreground service', () => {
   });
 
   test('stops on dispose', async () => {
-    const { backgroundActions, recordSession, tracker } = await createFixture();
+    const { backgroundActions, recordSession, tracker } = await createBackgroundHarness();
     await recordSession();
 
     await tracker.dispose();
@@ -146,7 +97,7 @@ describe('foreground service', () => {
   });
 
   test('does not start without the Bluetooth permission', async () => {
-    const { backgroundActions, bluetoothAccess, recordSession } = await createFixture();
+    const { backgroundActions, bluetoothAccess, recordSession } = await createBackgroundHarness();
     bluetoothAccess.permissionState = 'denied';
 
     await recordSession();
@@ -155,7 +106,7 @@ describe('foreground service', () => {
   });
 
   test('retries a refused start on return to the foreground', async () => {
-    const { backgroundActions, recordSession, setForeground } = await createFixture();
+    const { backgroundActions, recordSession, setForeground } = await createBackgroundHarness();
     backgroundActions.startBehavior = 'refused';
     await setForeground(false);
     await recordSession(10);
@@ -171,7 +122,7 @@ describe('screen wake lock', () => {
   test.each([true, false])(
     'is held during a session when hasForegroundService is %s',
     async (hasForegroundService) => {
-      const { keepAwake, recordSession } = await createFixture({ hasForegroundService });
+      const { keepAwake, recordSession } = await createBackgroundHarness({ hasForegroundService });
 
       await recordSession();
 
@@ -180,7 +131,7 @@ describe('screen wake lock', () => {
   );
 
   test('is released when the session ends', async () => {
-    const { keepAwake, recordSession, recorder } = await createFixture();
+    const { keepAwake, recordSession, recorder } = await createBackgroundHarness();
     await recordSession();
 
     await recorder.endSession();
@@ -190,7 +141,7 @@ describe('screen wake lock', () => {
   });
 
   test('is acquired again for a recreated activity', async () => {
-    const { keepAwake, recordSession, setForeground } = await createFixture();
+    const { keepAwake, recordSession, setForeground } = await createBackgroundHarness();
     await recordSession();
     await setForeground(false);
 
@@ -198,110 +149,5 @@ describe('screen wake lock', () => {
     await setForeground(true);
 
     expect(keepAwake.isScreenKeptOn).toBe(true);
-  });
-});
-
-describe('alerts', () => {
-  async function recordInBackground() {
-    const fixture = await createFixture();
-    await fixture.recordSession();
-    await fixture.setForeground(false);
-    return fixture;
-  }
-
-  test('reports a link loss', async () => {
-    const { bike, listAlertTitles } = await recordInBackground();
-
-    bike.powerOff();
-    await advanceSeconds(1);
-
-    expect(listAlertTitles()).toEqual(['Connection lost']);
-  });
-
-  test('reports that Bluetooth was turned off', async () => {
-    const { transport, listAlertTitles } = await recordInBackground();
-
-    transport.setAdapterState('off');
-    await advanceSeconds(1);
-
-    expect(listAlertTitles()).toEqual(['Bluetooth is off']);
-  });
-
-  test('dismisses the link alert after a reconnect', async () => {
-    const { bike, listAlertTitles } = await recordInBackground();
-
-    bike.dropLink();
-    await advanceSeconds(10);
-
-    expect(listAlertTitles()).toEqual([]);
-  });
-
-  test('replaces the link alert when the reconnect timeout ends the session', async () => {
-    const { bike, listAlertTitles } = await recordInBackground();
-
-    bike.powerOff();
-    await advanceSeconds(62);
-
-    expect(listAlertTitles()).toEqual(['Workout ended and saved']);
-  });
-
-  test('reports the end after the pause timeout', async () => {
-    const { bike, notifications } = await recordInBackground();
-
-    bike.isSilent = true;
-    await advanceSeconds(32 * 60);
-
-    expect(notifications.listVisibleNotifications()).toMatchObject([
-      { body: 'It was paused for 30 minutes.' },
-    ]);
-  });
-
-  test('reports movement while the session is paused', async () => {
-    const { recorder, listAlertTitles } = await recordInBackground();
-
-    recorder.pauseSession('user');
-    await advanceSeconds(32);
-
-    expect(listAlertTitles()).toEqual(['Your workout is paused']);
-  });
-
-  test('does not report a session without samples as saved', async () => {
-    const { bike, recorder, setForeground, listAlertTitles } = await createFixture();
-    recorder.startSession({ mode: 'dashboard' });
-    await setForeground(false);
-
-    bike.powerOff();
-    await advanceSeconds(62);
-
-    expect(listAlertTitles()).toEqual([]);
-  });
-
-  test('dismisses the alert on return to the foreground', async () => {
-    const { bike, setForeground, listAlertTitles } = await recordInBackground();
-    bike.powerOff();
-
-    await setForeground(true);
-
-    expect(listAlertTitles()).toEqual([]);
-  });
-
-  test('posts nothing while the app is in the foreground', async () => {
-    const { bike, recordSession, listAlertTitles } = await createFixture();
-    await recordSession();
-
-    bike.powerOff();
-    await advanceSeconds(1);
-
-    expect(listAlertTitles()).toEqual([]);
-  });
-
-  test('posts nothing without a session', async () => {
-    const { bike, setForeground, listAlertTitles } = await createFixture();
-    await setForeground(false);
-
-    bike.powerOff();
-    await advanceSeconds(1);
-
-    expect(listAlertTitles()).toEqual([]);
   });
 });

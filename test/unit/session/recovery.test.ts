@@ -17,7 +17,13 @@ async function interruptRide(downtimeS: number) {
   const harness = await createTrainingHarness({ databasePath, transport: ride.transport });
   const onChange = jest.fn();
   harness.sessionChanges.subscribe(onChange);
-  return { ...harness, bike: ride.bike, onChange, session: { ...session, state: 'ended' } };
+  return {
+    ...harness,
+    databasePath,
+    bike: ride.bike,
+    onChange,
+    session: { ...session, state: 'ended' },
+  };
 }
 
 async function recoverRide(downtimeS = 30) {
@@ -65,6 +71,30 @@ describe('recoverUnfinishedSession', () => {
     const app = await recoverRide();
     await app.sessionLibrary.deleteSession(app.session.id);
     expect(app.recorder.store.getState().notice).toBeUndefined();
+  });
+});
+
+describe('after a start in the background', () => {
+  async function startInBackground() {
+    const app = await interruptRide(30);
+    app.appState.setState({ isForeground: false });
+    await app.recorder.recoverUnfinishedSession();
+    return app;
+  }
+
+  it('publishes the notice when the app enters the foreground', async () => {
+    const { appState, recorder, session } = await startInBackground();
+    appState.setState({ isForeground: true });
+    await advanceSeconds(0);
+    expect(recorder.store.getState().notice?.session).toEqual(session);
+  });
+
+  it('publishes the notice at the next launch when that process has exited', async () => {
+    const { databasePath, dispose, session } = await startInBackground();
+    await dispose();
+    const { recorder } = await createTrainingHarness({ databasePath });
+    await recorder.recoverUnfinishedSession();
+    expect(recorder.store.getState().notice?.session).toEqual(session);
   });
 });
 
