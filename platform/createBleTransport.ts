@@ -2,10 +2,20 @@ import { toByteArray } from 'base64-js';
 import type { PlatformOSType } from 'react-native';
 import type * as BlePlx from 'react-native-ble-plx';
 
-import type { AdapterState, Advertisement, BleTransport } from '../bluetooth/BleTransport';
+import type {
+  AdapterState,
+  Advertisement,
+  BleTransport,
+  ScanFailure,
+} from '../bluetooth/BleTransport';
 import { BlePlxConnection, shortenUuid } from './BlePlxConnection';
 
 export type BleLibrary = Pick<typeof BlePlx, 'BleManager' | 'BleErrorCode' | 'ScanMode'>;
+
+interface ScanSubscriber {
+  onAdvertisement: (advertisement: Advertisement) => void;
+  onFailure: (failure: ScanFailure) => void;
+}
 
 /** iOS reports `Unknown` until the manager has started and the permission prompt is answered. */
 const ADAPTER_STATES: Record<`${BlePlx.State}`, AdapterState | undefined> = {
@@ -34,12 +44,40 @@ function convertScanResult(device: BlePlx.Device): Advertisement {
 }
 
 export function createBleTransport(library: BleLibrary, platformOs: PlatformOSType): BleTransport {
+  // The library runs only one scan, so overlapping `startScan` calls share it.
+  const scanSubscribers = new Set<ScanSubscriber>();
   let manager: BlePlx.BleManager | undefined;
 
   /** Creating the manager shows the permission prompt on iOS, so it waits for the first use. */
   function getManager(): BlePlx.BleManager {
     manager ??= new library.BleManager();
     return manager;
+  }
+
+  function reportScanFailure(failure: ScanFailure): void {
+    for (const { onFailure } of [...scanSubscribers]) onFailure(failure);
+  }
+
+  function startNativeScan(): void {
+    // iOS needs allowDuplicates to update the signal strength.
+    const options = { scanMode: library.ScanMode.LowLatency, allowDuplicates: true };
+    getManager()
+      .startDeviceScan(null, options, (error, device) => {
+        if (error) {
+          const isLocationOff = error.errorCode === library.BleErrorCode.LocationServicesDisabled;
+          reportScanFailure(isLocationOff ? 'locationOff' : 'failed');
+        } else if (device) {
+          const advertisement = convertScanResult(device);
+          for (const { onAdvertisement } of [...scanSubscribers]) onAdvertisement(advertisement);
+        }
+      })
+      .catch(() => reportScanFailure('failed'));
+  }
+
+  function stopNativeScan(): void {
+    getManager()
+      .stopDeviceScan()
+      .catch(() => undefined);
   }
 
   const transport: BleTransport = {
@@ -64,20 +102,11 @@ export function createBleTransport(library: BleLibrary, platformOs: PlatformOSTy
     },
 
     startScan(onAdvertisement, onFailure) {
-      // iOS needs allowDuplicates to update the signal strength.
-      const options = { scanMode: library.ScanMode.LowLatency, allowDuplicates: true };
-      getManager()
-        .startDeviceScan(null, options, (error, device) => {
-          if (device) onAdvertisement(convertScanResult(device));
-          if (!error) return;
-          const isLocationOff = error.errorCode === library.BleErrorCode.LocationServicesDisabled;
-          onFailure(isLocationOff ? 'locationOff' : 'failed');
-        })
-        .catch(() => onFailure('failed'));
+      const subscriber = { onAdvertisement, onFailure };
+      scanSubscribers.add(subscriber);
+      if (scanSubscribers.size === 1) startNativeScan();
       return () => {
-        getManager()
-          .stopDeviceScan()
-          .catch(() => undefined);
+        if (scanSubscribers.delete(subscriber) && scanSubscribers.size === 0) stopNativeScan();
       };
     },
 

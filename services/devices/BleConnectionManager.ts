@@ -17,6 +17,7 @@ import { type ConnectTarget, createConnectTarget, createDeviceRecord } from './c
 import { DeviceConnector } from './DeviceConnector';
 import { MachineConnection } from './MachineConnection';
 import { observeAdapterState } from './observeAdapterState';
+import { scanAfterBluetoothRestart } from './scanAfterBluetoothRestart';
 import { StrapConnection } from './StrapConnection';
 import type { ConnectionManager, ConnectionState, ConnectResult, DiscoveredDevice } from './types';
 
@@ -59,6 +60,7 @@ export class BleConnectionManager implements ConnectionManager {
       getPacketLog: () => this.machine.packetLog,
       rememberDevice: (device) => this.rememberDevice(device),
     });
+    scanAfterBluetoothRestart(this.store, options);
     this.machineReadings = this.machine.readings;
     this.machineEvents = this.machine.events;
     this.strapHeartRates = this.strap.heartRates;

@@ -91,6 +91,16 @@ describe('startScan', () => {
     expect(onFailure).toHaveBeenCalledWith(expected);
   });
 
+  it('keeps reporting to a scan after an overlapping one has stopped', () => {
+    const { manager, transport } = createTransport();
+    const onAdvertisement = jest.fn();
+    transport.startScan(onAdvertisement, jest.fn());
+    const stopOverlappingScan = transport.startScan(jest.fn(), jest.fn());
+    stopOverlappingScan();
+    manager.scanListener?.(null, { id: DEVICE_ID });
+    expect(onAdvertisement).toHaveBeenCalledTimes(1);
+  });
+
   it('stops the native scan', () => {
     const { manager, transport } = createTransport();
     const stopScan = transport.startScan(jest.fn(), jest.fn());

@@ -237,3 +237,42 @@ describe('remembered strap', () => {
     expect(strap.isConnected).toBe(false);
   });
 });
+
+describe('scan during a reconnect', () => {
+  async function restartBluetooth() {
+    const harness = await keepMachineConnected();
+    harness.transport.setAdapterState('off');
+    harness.transport.setAdapterState('on');
+    return harness;
+  }
+
+  it.each([
+    [19_999, 1],
+    [20_000, 0],
+  ])('%i ms after Bluetooth is on again, the scan count is %i', async (delayMs, expectedCount) => {
+    const { transport } = await restartBluetooth();
+    await jest.advanceTimersByTimeAsync(delayMs);
+    expect(transport.countScans()).toBe(expectedCount);
+  });
+
+  it('stops with disconnectMachine', async () => {
+    const { manager, transport } = await restartBluetooth();
+    await manager.disconnectMachine();
+    expect(transport.countScans()).toBe(0);
+  });
+
+  it('starts for a machine that is connected from its stored record', async () => {
+    const { manager, machine, transport } = await keepMachineConnected();
+    await manager.disconnectMachine();
+    manager.keepMachineConnected(machine.id);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(transport.countScans()).toBe(1);
+  });
+
+  it('does not start for a link loss while Bluetooth stays on', async () => {
+    const { machine, transport } = await keepMachineConnected();
+    machine.powerOff();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(transport.countScans()).toBe(0);
+  });
+});
