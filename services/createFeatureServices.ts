@@ -42,7 +42,7 @@ export async function createFeatureServices(context: FeatureContext): Promise<Fe
   await videoProgress.loadQueue();
 
   const training = createTrainingServices(context);
-  const personalRecords = new PersonalRecords(context);
+  const personalRecords = new PersonalRecords({ ...context, ...training });
   const calendar = new Calendar(context);
   const healthSync = new HealthSync({ ...context, calendar });
   // Recovery saves a session, so it runs after every service has subscribed to `sessionChanges`.
