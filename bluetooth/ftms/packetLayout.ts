@@ -20,6 +20,7 @@ interface LayoutVariant {
 const MORE_DATA_MASK = 1;
 /** A notification's capacity at the default MTU. Some machines truncate longer records to it. */
 const DEFAULT_PAYLOAD_BYTE_COUNT = 20;
+const MAX_TYPICAL_POWER_W = 600;
 const MAX_CACHED_LAYOUT_COUNT = 16;
 
 function getFlagsType(machineKind: MachineKind): IntegerType {
@@ -57,10 +58,13 @@ function defineUint8Resistance(machineKind: MachineKind, flagBit: number): Layou
     fields: replaceFields(machineKind, flagMask, { type: UINT8, divisor: 1 }),
     isCandidate(flags, bytes) {
       if (!isBitSet(flags, flagBit)) return false;
-      if (bytes.length !== DEFAULT_PAYLOAD_BYTE_COUNT) return true;
-      // A truncated 21-byte record has this length too, and its int16 level has a high byte of 0.
+      // A standard record that lacks its last byte has this length too, and a high byte of 0 here.
       const offset = countBytes(machineKind, DATA_FIELDS[machineKind], flags & (flagMask - 1));
-      return bytes[offset + 1] !== 0;
+      if (bytes[offset + 1] !== 0) return true;
+      if (bytes.length === DEFAULT_PAYLOAD_BYTE_COUNT) return false;
+      // The next bit announces power or energy, which is 256 times too large if read one byte early.
+      const nextValue = readInteger(bytes, offset + 1, UINT16) ?? 0;
+      return !isBitSet(flags, flagBit + 1) || nextValue <= MAX_TYPICAL_POWER_W;
     },
   };
 }
@@ -131,7 +135,6 @@ export function getPacketLayout(
   const layout = locateFields(machineKind, flags, bytes);
   // Only in this case does the layout depend on more than the flags and the length.
   const dependsOnContent =
-    bytes.length === DEFAULT_PAYLOAD_BYTE_COUNT &&
     countBytes(machineKind, DATA_FIELDS[machineKind], flags) === bytes.length + 1;
   if (cache.size >= MAX_CACHED_LAYOUT_COUNT) cache.clear();
   if (!dependsOnContent) cache.set(key, layout);

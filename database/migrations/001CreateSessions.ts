@@ -14,7 +14,7 @@ CREATE TABLE session (
   utc_offset_min INTEGER NOT NULL,
   profile_max_hr INTEGER NOT NULL,
   profile_weight_kg REAL NOT NULL,
-  -- A JSON array, in order of first use.
+  -- A JSON array, in order of last use.
   modes_used TEXT NOT NULL,
   program_id TEXT,
   duration_s INTEGER NOT NULL,

@@ -84,9 +84,9 @@ function applyEvent(state: RecordingState, event: SessionEvent): Transition {
 }
 
 function setMode(state: RecordingState, mode: TrackingMode): RecordingState {
-  const { details } = state;
-  if (details.modesUsed.includes(mode)) return { ...state, mode };
-  return { ...state, mode, details: { ...details, modesUsed: [...details.modesUsed, mode] } };
+  if (mode === state.mode) return state;
+  const otherModes = state.details.modesUsed.filter((usedMode) => usedMode !== mode);
+  return { ...state, mode, details: { ...state.details, modesUsed: [...otherModes, mode] } };
 }
 
 /** After a rest, the user has the full auto-pause delay to start moving. */

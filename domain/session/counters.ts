@@ -10,9 +10,16 @@ const COUNTER_NAMES = [
 ] as const;
 type CounterName = (typeof COUNTER_NAMES)[number];
 
+interface CounterValue {
+  value: number;
+  changedAtMs: number;
+  /** True when the counter can have risen unobserved during a pause. */
+  isOutdated?: boolean;
+}
+
 export interface Counters {
   /** The console's last values. */
-  latest: Partial<Record<CounterName, { value: number; changedAtMs: number }>>;
+  latest: Partial<Record<CounterName, CounterValue>>;
   /** The sum of each counter's increases. It is absent until the first increase. */
   totals: Partial<Record<CounterName, number>>;
   /** Estimates from before a counter's first value, which its first increase does not replace. */
@@ -31,9 +38,12 @@ export function updateCounters(
   for (const name of COUNTER_NAMES) {
     const value = reading[name];
     const previous = latest[name];
-    if (value === undefined || value === previous?.value) continue;
-    latest[name] = { value, changedAtMs: timeMs };
-    if (previous === undefined) continue;
+    if (value === undefined) continue;
+    latest[name] = {
+      value,
+      changedAtMs: value === previous?.value ? previous.changedAtMs : timeMs,
+    };
+    if (previous === undefined || previous.isOutdated) continue;
 
     const increase = value - previous.value;
     const elapsedS = (timeMs - previous.changedAtMs) / 1000;
@@ -42,6 +52,16 @@ export function updateCounters(
     }
   }
   return { ...counters, latest, totals };
+}
+
+/** The next value of each counter adds nothing and becomes its baseline. */
+export function markCountersOutdated(counters: Counters): Counters {
+  const latest: Counters['latest'] = {};
+  for (const name of COUNTER_NAMES) {
+    const previous = counters.latest[name];
+    if (previous !== undefined) latest[name] = { ...previous, isOutdated: true };
+  }
+  return { ...counters, latest };
 }
 
 /** Forgets the distance counter. If it is reported again, it counts on from `distanceM`. */

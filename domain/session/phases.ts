@@ -1,3 +1,4 @@
+import { markCountersOutdated } from './counters';
 import { RECONNECT_TIMEOUT_MS } from './limits';
 import { getCurrentMetrics, isMoving } from './metrics';
 import type { Phase, RecordingState } from './recordingState';
@@ -42,7 +43,9 @@ export function applyLinkLoss(state: RecordingState): RecordingState {
 export function applyReconnect(state: RecordingState): RecordingState {
   if (state.isLinkUp) return state;
   const nextState = { ...state, isLinkUp: true };
-  if (state.phase.name !== 'reconnecting') return nextState;
+  if (state.phase.name === 'paused') {
+    return { ...nextState, counters: markCountersOutdated(state.counters) };
+  }
   if (state.counters.latest.distanceM === undefined) return activateRecording(nextState);
   return enterReconnecting(nextState, DISTANCE_TIMEOUT_MS);
 }

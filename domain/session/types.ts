@@ -59,6 +59,7 @@ export interface Session {
   /** The profile's values at the start, so that later edits do not change the results. */
   profileMaxHr: number;
   profileWeightKg: number;
+  /** In order of last use. A continued session reopens in the last one. */
   modesUsed: readonly TrackingMode[];
   programId?: string;
   /** Active seconds, which equals the sample count. */

@@ -3,11 +3,11 @@ import * as z from 'zod';
 import { MACHINE_KINDS } from '../../domain/machine';
 import { parseJson } from '../../utils/parseJson';
 
-const MAX_OFFSET_MS = 48 * 60 * 60 * 1000;
+const MAX_DURATION_MS = 48 * 60 * 60 * 1000;
 
 const lineSchema = z
   .object({
-    offsetMs: z.number().min(0).max(MAX_OFFSET_MS),
+    offsetMs: z.number().min(0),
     // It is empty in a `disconnect` line.
     characteristicUuid: z
       .string()
@@ -18,13 +18,15 @@ const lineSchema = z
     operation: z
       .enum(['notification', 'discover', 'read', 'write', 'disconnect'])
       .default('notification'),
+    // Logs of other tools use this key for values of their own.
     device: z
       .object({
         namePrefix: z.string().optional(),
         kind: z.enum([...MACHINE_KINDS, 'hrStrap']),
         dataSpeedUnit: z.enum(['kmh', 'mph']),
       })
-      .optional(),
+      .optional()
+      .catch(undefined),
   })
   .transform(({ payloadHex, ...line }) => ({
     ...line,
@@ -40,7 +42,14 @@ export function parsePacketLog(text: string): LoggedPacket[] {
     .map((line) => line.trim())
     .flatMap((line, index) => (line === '' ? [] : parseLine(line, index + 1)));
   if (packets.length === 0) throw new Error('packet log has no packets');
-  return packets.sort((first, second) => first.offsetMs - second.offsetMs);
+  packets.sort((first, second) => first.offsetMs - second.offsetMs);
+  const durationMs = packets.at(-1)!.offsetMs - packets[0]!.offsetMs;
+  if (durationMs > MAX_DURATION_MS) {
+    throw new Error(
+      `packet log offsetMs spans ${durationMs} ms, expected at most ${MAX_DURATION_MS}`,
+    );
+  }
+  return packets;
 }
 
 function parseLine(line: string, lineNumber: number): LoggedPacket {

@@ -94,6 +94,12 @@ describe('readings', () => {
     expect(readings).toEqual([{ hr: 140 }]);
   });
 
+  it('adds no speed to a rower that reports stroke rate and distance', async () => {
+    const { readings, sendPackets } = await openScriptedDevice({ services: { '1826': ['2ad1'] } });
+    await sendPackets('2ad1', '0400 30 0100 080000');
+    expect(readings).toEqual([{ cadence: 24, strokeCount: 1, distanceM: 8 }]);
+  });
+
   it('reports negative power as 0', async () => {
     const { readings, sendPackets } = await openScriptedDevice({ services: { '1826': ['2ad2'] } });
     await sendPackets('2ad2', '4100 f6ff');
@@ -104,6 +110,12 @@ describe('readings', () => {
     const { readings, sendPackets } = await openScriptedDevice({ services: { '1826': ['2ad2'] } });
     await sendPackets('2ad2', '0001 c409 c409 0054 00');
     expect(readings).toEqual([{ speedKmh: 25 }]);
+  });
+
+  it('keeps the 300 kcal of a treadmill at 3 km/h', async () => {
+    const { readings, sendPackets } = await openScriptedDevice({ services: { '1826': ['2acd'] } });
+    await sendPackets('2acd', '8000 2c01 2c01 ffff ff');
+    expect(readings).toEqual([{ speedKmh: 3, kcal: 300 }]);
   });
 
   it('joins a second part that has no flags', async () => {
@@ -149,6 +161,18 @@ describe('a reported speed that is always 0', () => {
 
   it('stays 0 on a treadmill', async () => {
     expect(await listSpeeds('2acd', '0400', [0, 2, 4, 6])).toEqual([0, 0, 0, 0]);
+  });
+});
+
+describe('a machine that reports only counters', () => {
+  it.each([
+    ['cadence of a step climber', '2acf', '0000 0000 0N00', { cadence: 120 }],
+    ['cadence of a stair climber', '2ad0', '1000 0000 0N00', { cadence: 120 }],
+    ['speed of a bike', '2ad2', '1100 0N0000', { speedKmh: 7.2 }],
+  ])('derives the %s from 2 counts per second', async (_description, uuid, template, expected) => {
+    const { readings, sendPackets } = await openScriptedDevice({ services: { '1826': [uuid] } });
+    await sendPackets(uuid, ...['0', '2', '4', '6'].map((count) => template.replace('N', count)));
+    expect(readings.at(-1)).toMatchObject(expected);
   });
 });
 

@@ -111,6 +111,18 @@ describe('decodeMachineData', () => {
       { resistance: 12, powerW: 200 },
     ],
     [
+      'reads a uint8 resistance before a power of 256 W',
+      'bike',
+      '6102 0c 0001 96',
+      { resistance: 12, powerW: 256, hr: 150 },
+    ],
+    [
+      'keeps the int16 resistance of a short record that lacks its last byte',
+      'bike',
+      '6102 0c00 0401',
+      { resistance: 12, powerW: 260 },
+    ],
+    [
       'keeps the int16 resistance of a 21-byte record that is truncated to 20',
       'bike',
       '740b b80b b400 d20400 0c00 c800 3200 5802 0a 96 58',

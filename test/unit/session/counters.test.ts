@@ -54,6 +54,16 @@ describe('counters', () => {
     driver.sendReading({ ...MOVING, distanceM: 60 });
     expect(driver.session.distanceM).toBe(30);
   });
+
+  it('leaves out the increase across a link loss during a pause', () => {
+    const driver = new SessionDriver();
+    driver.sendReadings(3, (index) => ({ ...MOVING, distanceM: index * 10 }));
+    driver.sendEvent({ type: 'pause', reason: 'machine' });
+    driver.sendEvent({ type: 'disconnected' });
+    driver.advanceClock(500_000);
+    driver.sendReadings(2, (index) => ({ ...MOVING, distanceM: 5000 + index * 10 }));
+    expect(driver.session.distanceM).toBe(30);
+  });
 });
 
 describe('distance estimate', () => {

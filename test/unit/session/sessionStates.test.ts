@@ -1,4 +1,5 @@
 import { isMovingWhilePaused } from '../../../domain/session/phases';
+import { restoreRecordingState } from '../../../domain/session/restoreRecordingState';
 import { MOVING, SessionDriver, STANDSTILL, START_TIME_MS } from './SessionDriver';
 
 const MINUTE_MS = 60_000;
@@ -290,4 +291,12 @@ describe('link loss', () => {
     driver.sendEvent({ type: 'reconnected' });
     expect(driver.session.state).toBe('connecting');
   });
+});
+
+it('restores the mode that was selected last', () => {
+  const driver = startRide();
+  driver.sendEvent({ type: 'setMode', mode: 'quest' });
+  driver.sendEvent({ type: 'setMode', mode: 'dashboard' });
+  const { session, samples, clockTimeMs } = driver;
+  expect(restoreRecordingState(session, samples, 'kmh', clockTimeMs).mode).toBe('dashboard');
 });
