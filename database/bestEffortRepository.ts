@@ -33,20 +33,19 @@ export async function insertBestEfforts(
   session: Session,
   efforts: readonly BestEffort[],
 ): Promise<void> {
-  for (const effort of efforts) {
-    await executor.runStatement(
-      `INSERT INTO best_effort (session_id, category_id, value, score, machine_kind, started_at_ms)
-       VALUES (?, ?, ?, ?, ?, ?)`,
-      [
-        session.id,
-        getCategoryId(effort.category),
-        effort.value,
-        getEffortScore(effort),
-        session.machineKind,
-        session.startedAtMs,
-      ],
-    );
-  }
+  if (efforts.length === 0) return;
+  await executor.runStatement(
+    `INSERT INTO best_effort (session_id, category_id, value, score, machine_kind, started_at_ms)
+     VALUES ${efforts.map(() => '(?, ?, ?, ?, ?, ?)').join(', ')}`,
+    efforts.flatMap((effort) => [
+      session.id,
+      getCategoryId(effort.category),
+      effort.value,
+      getEffortScore(effort),
+      session.machineKind,
+      session.startedAtMs,
+    ]),
+  );
 }
 
 /** Takes one index lookup per category, whatever the number of sessions. */

@@ -6,7 +6,12 @@ import { convertRowToSession, type SessionRow } from './sessionRow';
 /** A live session's writes and the screens' reads can run between two pages. */
 const SAMPLE_PAGE_SIZE = 1800;
 
-type EffortSampleRow = Record<'distance_m' | 'speed_kmh' | 'power_w', number | null>;
+interface EffortSampleRow {
+  timestamp_ms: number;
+  distance_m: number | null;
+  speed_kmh: number | null;
+  power_w: number | null;
+}
 
 export async function findPendingSessionId(executor: SqlExecutor): Promise<string | undefined> {
   const [row] = await executor.getRows<{ session_id: string }>(
@@ -40,12 +45,13 @@ export async function listEffortSamples(
   // A page that is not full is the last one.
   for (let startS = 0; samples.length === startS; startS += SAMPLE_PAGE_SIZE) {
     const rows = await executor.getRows<EffortSampleRow>(
-      `SELECT distance_m, speed_kmh, power_w FROM sample
+      `SELECT timestamp_ms, distance_m, speed_kmh, power_w FROM sample
        WHERE session_id = ? AND t >= ? AND t < ? ORDER BY t`,
       [sessionId, startS, startS + SAMPLE_PAGE_SIZE],
     );
     for (const row of rows) {
       samples.push({
+        timestampMs: row.timestamp_ms,
         distanceM: row.distance_m ?? undefined,
         speedKmh: row.speed_kmh ?? undefined,
         powerW: row.power_w ?? undefined,

@@ -1,6 +1,12 @@
+import { PAUSE_TIMEOUT_MS, SAMPLE_INTERVAL_MS } from '../session/limits';
 import type { Session } from '../session/types';
 import { listEffortCategories, type BestEffort, type EffortCategory } from './categories';
-import { DISTANCE_TOLERANCE_M, interpolateTimeS, type DistanceCurve } from './distanceCurve';
+import {
+  buildDistanceCurve,
+  DISTANCE_TOLERANCE_M,
+  interpolateTimeS,
+  type DistanceCurve,
+} from './distanceCurve';
 import type { EffortSample } from './types';
 
 /** A short dropout does not void a window, and a few strong seconds cannot represent one. */
@@ -9,9 +15,11 @@ const MIN_POWER_COVERAGE_PCT = 95;
 /** Leaves out each category that the session is too short for, or has no data for. */
 export function calculateBestEfforts(
   session: Pick<Session, 'machineKind' | 'durationS'>,
-  samples: readonly EffortSample[],
-  curve: DistanceCurve,
+  activeSamples: readonly EffortSample[],
 ): BestEffort[] {
+  const samples = insertPauseSamples(activeSamples);
+  const curve = buildDistanceCurve(samples);
+
   function findBestValue(category: EffortCategory): number | undefined {
     switch (category.type) {
       case 'distance':
@@ -26,6 +34,22 @@ export function calculateBestEfforts(
   return listEffortCategories(session.machineKind)
     .map((category) => ({ category, value: Math.round(findBestValue(category) ?? 0) }))
     .filter(({ value }) => value > 0);
+}
+
+/** Adds a standstill for each paused second, so that intervals do not join into one long effort. */
+function insertPauseSamples(activeSamples: readonly EffortSample[]): EffortSample[] {
+  const samples: EffortSample[] = [];
+  for (const sample of activeSamples) {
+    const previousMs = (samples.at(-1) ?? sample).timestampMs;
+    // A step of the clock can be of any length.
+    const intervalMs = Math.min(sample.timestampMs - previousMs, PAUSE_TIMEOUT_MS);
+    for (let pausedS = 1; pausedS < Math.round(intervalMs / SAMPLE_INTERVAL_MS); pausedS += 1) {
+      const timestampMs = previousMs + pausedS * SAMPLE_INTERVAL_MS;
+      samples.push({ timestampMs, speedKmh: 0, powerW: 0 });
+    }
+    samples.push(sample);
+  }
+  return samples;
 }
 
 /** Both ends of the window only move forward, so the search takes linear time. */

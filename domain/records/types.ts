@@ -2,7 +2,7 @@ import type { MachineKind } from '../machine';
 import type { Sample } from '../session/types';
 import type { BestEffort } from './categories';
 
-export type EffortSample = Pick<Sample, 'distanceM' | 'speedKmh' | 'powerW'>;
+export type EffortSample = Pick<Sample, 'timestampMs' | 'distanceM' | 'speedKmh' | 'powerW'>;
 
 /** A `former` record beat every earlier session, and a later session has beaten it. */
 export type RecordStatus = 'current' | 'former';

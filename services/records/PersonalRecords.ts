@@ -10,18 +10,23 @@ import type { PersonalRecord, RankedEffort } from '../../domain/records/types';
 import type { Session } from '../../domain/session/types';
 import type { CancelTimer } from '../../utils/clock';
 import type { Unsubscribe } from '../../utils/Emitter';
+import { clampNumber } from '../../utils/numbers';
+import type { ReadableStore } from '../../utils/store';
 import { TaskQueue } from '../../utils/TaskQueue';
 import type { AccountContext } from '../AccountContext';
 import { analyzeSession } from './analyzeSession';
 
-/** Leaves at least a frame to the screens between two sessions of a backlog. */
-const STEP_DELAY_MS = 20;
+/** The delay after a step, as a multiple of its duration. A backlog leaves SQLite 80 % idle. */
+const STEP_DELAY_RATIO = 4;
+const MIN_STEP_DELAY_MS = 100;
+/** A step can span a suspension of the app. */
+const MAX_STEP_DELAY_MS = 5000;
 const RETRY_DELAY_MS = 30_000;
 
 type PersonalRecordsOptions = Pick<
   AccountContext,
   'clock' | 'database' | 'sessionChanges' | 'refreshLocalQueries'
->;
+> & { recorder: { store: Pick<ReadableStore<{ live?: object }>, 'getState'> } };
 
 export interface RecordList {
   records: PersonalRecord[];
@@ -88,10 +93,18 @@ export class PersonalRecords {
   }
 
   private async analyzeNextSession(): Promise<void> {
-    const sessionId = await findPendingSessionId(this.options.database);
+    const { clock, database, recorder } = this.options;
+    // A step would delay the writes and the rendering of a live session.
+    if (recorder.store.getState().live) {
+      this.scheduleStep(RETRY_DELAY_MS);
+      return;
+    }
+    const startedAtMs = clock.getTimeMs();
+    const sessionId = await findPendingSessionId(database);
     if (sessionId === undefined) return;
     await this.analyzeIfPending(sessionId);
-    this.scheduleStep(STEP_DELAY_MS);
+    const delayMs = STEP_DELAY_RATIO * (clock.getTimeMs() - startedAtMs);
+    this.scheduleStep(clampNumber(delayMs, MIN_STEP_DELAY_MS, MAX_STEP_DELAY_MS));
   }
 
   /** The queue keeps a screen and the background from reading the same samples twice. */

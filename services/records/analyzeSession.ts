@@ -14,8 +14,8 @@ import type { Session } from '../../domain/session/types';
 /** Calculates and stores the best efforts and splits of a pending session. */
 export async function analyzeSession(database: Database, session: Session): Promise<void> {
   const samples = await listEffortSamples(database, session.id);
+  const efforts = calculateBestEfforts(session, samples);
   const curve = buildDistanceCurve(samples);
-  const efforts = calculateBestEfforts(session, samples, curve);
 
   await database.runTransaction(async (executor) => {
     // During the reads, the session can have been deleted or continued.

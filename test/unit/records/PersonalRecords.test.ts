@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { createStore } from 'zustand/vanilla';
+
 import type { Database } from '../../../database/Database';
 import { initializeDatabase } from '../../../database/initializeDatabase';
 import { MIGRATIONS } from '../../../database/migrations';
@@ -22,7 +24,11 @@ function buildRide(dayOfMonth: number, powerW: number, overrides: Partial<Sessio
 }
 
 async function createHarness(options?: TestContextOptions) {
-  const context = { ...(await createTestContext(options)), refreshLocalQueries: jest.fn() };
+  const context = {
+    ...(await createTestContext(options)),
+    refreshLocalQueries: jest.fn(),
+    recorder: { store: createStore<{ live?: object }>(() => ({})) },
+  };
   const personalRecords = new PersonalRecords(context);
 
   async function saveRides(...rides: ReturnType<typeof buildRide>[]) {
@@ -184,6 +190,34 @@ describe('the background analysis', () => {
     };
     await saveRides(deletedRide, buildRide(2, 150));
     expect(await listRecordsOfType('power')).toMatchObject([{ value: 150 }]);
+  });
+
+  test('does not run during a live session', async () => {
+    const { recorder, personalRecords, saveRides } = await createHarness();
+    recorder.store.setState({ live: {} });
+    await saveRides(buildRide(1, 150));
+    expect(await personalRecords.listRecords()).toEqual({ records: [], isComplete: false });
+  });
+
+  test('resumes after a live session is discarded without a session change', async () => {
+    const { recorder, personalRecords, saveRides } = await createHarness();
+    recorder.store.setState({ live: {} });
+    await saveRides(buildRide(1, 150));
+    recorder.store.setState({ live: undefined });
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect((await personalRecords.listRecords()).isComplete).toBe(true);
+  });
+
+  test('waits 2 s after a step of 500 ms', async () => {
+    const { connection, personalRecords, saveRides } = await createHarness();
+    connection.onStatement = (sql) => {
+      if (sql.includes('FROM sample')) jest.setSystemTime(Date.now() + 500);
+    };
+    await saveRides(buildRide(1, 150), buildRide(2, 160));
+    await jest.advanceTimersByTimeAsync(1999 - BACKLOG_DURATION_MS);
+    expect((await personalRecords.listRecords()).isComplete).toBe(false);
+    await jest.advanceTimersByTimeAsync(1);
+    expect((await personalRecords.listRecords()).isComplete).toBe(true);
   });
 
   test('stops at dispose', async () => {

@@ -13,6 +13,8 @@ interface Interval {
   durationS: number;
   speedKmh?: number;
   powerW?: number;
+  precedingPauseS?: number;
+  counterJumpM?: number;
 }
 
 const intervalsArbitrary = fc.array(
@@ -26,20 +28,20 @@ const intervalsArbitrary = fc.array(
 
 function buildSamples(...intervals: Interval[]): EffortSample[] {
   let distanceM = 0;
-  return intervals.flatMap(({ durationS, speedKmh, powerW }) =>
-    Array.from({ length: durationS }, () => {
+  let timestampMs = 0;
+  return intervals.flatMap(({ durationS, speedKmh, powerW, precedingPauseS, counterJumpM }) => {
+    timestampMs += (precedingPauseS ?? 0) * 1000;
+    distanceM += counterJumpM ?? 0;
+    return Array.from({ length: durationS }, () => {
+      timestampMs += 1000;
       distanceM += (speedKmh ?? 0) / 3.6;
-      return { distanceM, speedKmh, powerW };
-    }),
-  );
+      return { timestampMs, distanceM, speedKmh, powerW };
+    });
+  });
 }
 
 function getEffortValues(machineKind: MachineKind, samples: EffortSample[]) {
-  const efforts = calculateBestEfforts(
-    { machineKind, durationS: samples.length },
-    samples,
-    buildDistanceCurve(samples),
-  );
+  const efforts = calculateBestEfforts({ machineKind, durationS: samples.length }, samples);
   return Object.fromEntries(efforts.map(({ category, value }) => [getCategoryId(category), value]));
 }
 
@@ -72,16 +74,55 @@ describe('best efforts', () => {
     expect(getEffortValues('rower', samples)['distance:500']).toBe(100);
   });
 
-  test.each([9, undefined])(
+  test.each([9, 0, undefined])(
     'gain nothing from a counter in steps of 100 m at speedKmh %s',
     (speedKmh) => {
       const samples = Array.from({ length: 900 }, (_, t) => ({
+        timestampMs: t * 1000,
         speedKmh,
         distanceM: 100 * Math.floor((t + 1) / 40),
       }));
       expect(getEffortValues('treadmill', samples)['distance:1000']).toBe(400);
     },
   );
+
+  test.each([
+    { position: 'start', precedingS: 0 },
+    { position: 'middle', precedingS: 150 },
+  ])('gain nothing from a counter jump of 190 m at the $position', ({ precedingS }) => {
+    const samples = buildSamples(
+      { durationS: precedingS, speedKmh: 18 },
+      { durationS: 150, speedKmh: 18, counterJumpM: 190 },
+    );
+    expect(getEffortValues('rower', samples)['distance:500']).toBe(100);
+  });
+
+  test('gain nothing from 25 s of packet loss', () => {
+    const samples = buildSamples({ durationS: 300, speedKmh: 18 }).map((sample, t) =>
+      t >= 150 && t < 175
+        ? { ...sample, distanceM: 750, speedKmh: t < 155 ? 18 : undefined }
+        : sample,
+    );
+    expect(getEffortValues('rower', samples)['distance:500']).toBe(100);
+  });
+
+  test('follow the counter of a machine that reports its speed in mph', () => {
+    const samples = buildSamples(
+      { durationS: 300, speedKmh: 18 },
+      { durationS: 80, speedKmh: 45 },
+    ).map((sample) => ({ ...sample, speedKmh: sample.speedKmh! / 1.609 }));
+    expect(getEffortValues('bike', samples)['distance:1000']).toBe(80);
+  });
+
+  test.each([
+    ['distance:500', 100],
+    ['distance:1000', 300],
+    ['power:300', 200],
+  ])('count a pause of 100 s as a standstill, so %s is %i', (categoryId, expectedValue) => {
+    const interval = { durationS: 100, speedKmh: 18, powerW: 300 };
+    const samples = buildSamples(interval, { ...interval, precedingPauseS: 100 });
+    expect(getEffortValues('rower', samples)[categoryId]).toBe(expectedValue);
+  });
 
   test('average power over 1, 5 and 20 minutes', () => {
     const samples = buildSamples(
@@ -110,7 +151,7 @@ describe('best efforts', () => {
   });
 
   test('are only the duration without distance and power', () => {
-    expect(getEffortValues('bike', Array<EffortSample>(90).fill({}))).toEqual({ duration: 90 });
+    expect(getEffortValues('bike', buildSamples({ durationS: 90 }))).toEqual({ duration: 90 });
   });
 
   test('match an exhaustive search for power', () => {
@@ -151,6 +192,12 @@ describe('splits', () => {
       { endDistanceM: 2000, distanceM: 1000, durationS: 300 },
       { endDistanceM: 2250, distanceM: 250, durationS: 50 },
     ]);
+  });
+
+  test('leave out a pause', () => {
+    const interval = { durationS: 100, speedKmh: 18 };
+    const [split] = getSplits('kilometer', interval, { ...interval, precedingPauseS: 100 });
+    expect(split?.durationS).toBe(200);
   });
 
   test.each([
