@@ -19,6 +19,12 @@ CREATE TABLE daily_health (
   PRIMARY KEY (local_date, data_type)
 ) STRICT, WITHOUT ROWID;
 
+-- Midnight in the time zone of the date's first import, so that travel cannot move a past day.
+CREATE TABLE health_day (
+  local_date TEXT PRIMARY KEY,
+  start_ms INTEGER NOT NULL
+) STRICT, WITHOUT ROWID;
+
 CREATE TABLE health_import (
   data_type TEXT PRIMARY KEY,
   -- The start of the first import. Earlier dates cannot be read.

@@ -1,4 +1,5 @@
-import { addDays, getLocalDate } from '../../utils/dates';
+import { addDays } from '../../utils/dates';
+import type { HealthDay } from './healthDays';
 import {
   clipIntervals,
   getTrailingRange,
@@ -62,39 +63,40 @@ export function listImportRanges(today: string, resumeDate: string | undefined):
 }
 
 /** A sleep belongs to the day on which it ends. Overlaps count once, and awake stages do not count. */
-export function calculateDailySleepMin(records: readonly SleepRecord[]): DailyValue[] {
+export function calculateDailySleepMin(
+  records: readonly SleepRecord[],
+  days: readonly HealthDay[],
+): DailyValue[] {
   const awakeIntervals = mergeIntervals(records.flatMap((record) => record.awakeIntervals));
   const asleepDurationsMin = mergeIntervals(records).map((sleep) => {
     const awakeMin = calculateSum(clipIntervals(awakeIntervals, sleep).map(getDurationMin));
     return { timeMs: sleep.endMs, value: getDurationMin(sleep) - awakeMin };
   });
-  return aggregateByDate(asleepDurationsMin, (values) => Math.round(calculateSum(values)));
+  return aggregateByDay(asleepDurationsMin, days, (values) => Math.round(calculateSum(values)));
 }
 
-export function calculateDailyMeans(readings: readonly TimedValue[]): DailyValue[] {
-  return aggregateByDate(
-    readings.filter(({ value }) => value > 0),
-    calculateMean,
-  );
+export function calculateDailyMeans(
+  readings: readonly TimedValue[],
+  days: readonly HealthDay[],
+): DailyValue[] {
+  const validReadings = readings.filter(({ value }) => value > 0);
+  return aggregateByDay(validReadings, days, calculateMean);
 }
 
 function getDurationMin({ startMs, endMs }: TimeInterval): number {
   return (endMs - startMs) / 60_000;
 }
 
-function aggregateByDate(
+/** Leaves out a day without a value. */
+function aggregateByDay(
   timedValues: readonly TimedValue[],
+  days: readonly HealthDay[],
   aggregateValues: (values: number[]) => number,
 ): DailyValue[] {
-  const valuesByDate = new Map<string, number[]>();
-  for (const { timeMs, value } of timedValues) {
-    const localDate = getLocalDate(timeMs);
-    const values = valuesByDate.get(localDate) ?? [];
-    values.push(value);
-    valuesByDate.set(localDate, values);
-  }
-  return [...valuesByDate].map(([localDate, values]) => ({
-    localDate,
-    value: aggregateValues(values),
-  }));
+  return days.flatMap(({ localDate, startMs, endMs }) => {
+    const values = timedValues
+      .filter(({ timeMs }) => timeMs >= startMs && timeMs < endMs)
+      .map(({ value }) => value);
+    return values.length === 0 ? [] : { localDate, value: aggregateValues(values) };
+  });
 }

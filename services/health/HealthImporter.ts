@@ -5,6 +5,7 @@ import {
   upsertDailyValues,
 } from '../../database/dailyHealthRepository';
 import { listSessionIntervals } from '../../database/dailyTrainingRepository';
+import { getDayStartsMs, insertDayStarts } from '../../database/healthDayRepository';
 import {
   calculateDailyMeans,
   calculateDailySleepMin,
@@ -15,12 +16,11 @@ import {
   type DailyDataType,
   type DailyValue,
 } from '../../domain/health/dailyHealth';
+import { listHealthDays, type HealthDay } from '../../domain/health/healthDays';
 import {
   clipIntervals,
   convertRangeToInterval,
   getTrailingRange,
-  isDateInRange,
-  listDates,
   mergeIntervals,
   type DateRange,
   type TimeInterval,
@@ -29,6 +29,12 @@ import type { HealthDataType } from '../../domain/preferences';
 import { addDays } from '../../utils/dates';
 import type { AccountContext } from '../AccountContext';
 import type { HealthStore } from './HealthStore';
+
+/**
+ * Records are found by their start time. One that began the day before can reach into a range, and
+ * the days of the range can be from a time zone a day away.
+ */
+const SEARCH_MARGIN_DAYS = { before: 2, after: 1 };
 
 type HealthImporterOptions = Pick<AccountContext, 'database'> & {
   healthStore: HealthStore;
@@ -54,33 +60,52 @@ export class HealthImporter {
     const recentDate = getTrailingRange(today, REREAD_DAY_COUNT).firstDate;
 
     for (const range of listImportRanges(today, await getImportResumeDate(database, dataType))) {
-      const values = await this.readDailyValues(dataType, range);
-      const valuesInRange = values.filter(({ localDate }) => isDateInRange(localDate, range));
+      const days = listHealthDays(range, await getDayStartsMs(database, range.firstDate));
+      const values = await this.readDailyValues(dataType, range, days);
       const recentRange =
         range.firstDate < recentDate ? { ...range, firstDate: recentDate } : range;
       await database.runTransaction(async (executor) => {
+        await insertDayStarts(executor, days);
         await deleteImportedValues(executor, dataType, recentRange);
-        await upsertDailyValues(executor, dataType, valuesInRange);
+        await upsertDailyValues(executor, dataType, values);
         await markRangeImported(executor, dataType, range);
       });
     }
   }
 
-  private async readDailyValues(dataType: DailyDataType, range: DateRange): Promise<DailyValue[]> {
+  private async readDailyValues(
+    dataType: DailyDataType,
+    range: DateRange,
+    days: readonly HealthDay[],
+  ): Promise<DailyValue[]> {
     const { healthStore } = this.options;
     const interval = getSearchInterval(range);
     switch (dataType) {
       case 'steps':
-        return this.readDailyTotals(dataType, range, await this.listStepExclusions(range));
       case 'distance':
-        return this.readDailyTotals(dataType, range, await this.listDistanceExclusions(range));
+        return this.readDailyTotals(dataType, days, await this.listExclusions(dataType, range));
       case 'sleep':
-        return calculateDailySleepMin(await healthStore.listSleepRecords(interval));
+        return calculateDailySleepMin(await healthStore.listSleepRecords(interval), days);
       case 'hrv':
-        return calculateDailyMeans(await healthStore.listHrvReadings(interval));
+        return calculateDailyMeans(await healthStore.listHrvReadings(interval), days);
       case 'restingHr':
-        return calculateDailyMeans(await healthStore.listRestingHrReadings(interval));
+        return calculateDailyMeans(await healthStore.listRestingHrReadings(interval), days);
     }
+  }
+
+  /** Returns the disjoint intervals whose steps or distance must not be imported. */
+  private async listExclusions(
+    dataType: CumulativeDataType,
+    range: DateRange,
+  ): Promise<TimeInterval[]> {
+    const { healthStore } = this.options;
+    const exclusions =
+      dataType === 'steps'
+        ? await this.listStepExclusions(range)
+        : await this.listDistanceExclusions(range);
+    // Own records can exist without a session: after a delete, a reinstall or a change of account.
+    const ownIntervals = await healthStore.listOwnIntervals(dataType, getSearchInterval(range));
+    return mergeIntervals([...exclusions, ...ownIntervals]);
   }
 
   /** Where a machine counted the steps, its count replaces that of the phone or watch. */
@@ -100,29 +125,26 @@ export class HealthImporter {
 
   private async readDailyTotals(
     dataType: CumulativeDataType,
-    range: DateRange,
+    days: readonly HealthDay[],
     exclusions: readonly TimeInterval[],
   ): Promise<DailyValue[]> {
     const { healthStore } = this.options;
-    // Own records can exist without a session: after a delete, a reinstall or a change of account.
-    const ownIntervals = await healthStore.listOwnIntervals(dataType, getSearchInterval(range));
-    const excludedIntervals = mergeIntervals([...exclusions, ...ownIntervals]);
-
     const values: DailyValue[] = [];
-    for (const localDate of listDates(range)) {
-      const day = convertRangeToInterval({ firstDate: localDate, lastDate: localDate });
+    for (const day of days) {
       let total = await healthStore.readTotal(dataType, day);
       if (total === 0) continue;
-      for (const interval of clipIntervals(excludedIntervals, day)) {
+      for (const interval of clipIntervals(exclusions, day)) {
         total -= await healthStore.readTotal(dataType, interval);
       }
-      values.push({ localDate, value: Math.max(0, Math.round(total)) });
+      values.push({ localDate: day.localDate, value: Math.max(0, Math.round(total)) });
     }
     return values;
   }
 }
 
-/** Records are found by their start time, and one that began the day before can reach into `range`. */
-function getSearchInterval(range: DateRange): TimeInterval {
-  return convertRangeToInterval({ ...range, firstDate: addDays(range.firstDate, -1) });
+function getSearchInterval({ firstDate, lastDate }: DateRange): TimeInterval {
+  return convertRangeToInterval({
+    firstDate: addDays(firstDate, -SEARCH_MARGIN_DAYS.before),
+    lastDate: addDays(lastDate, SEARCH_MARGIN_DAYS.after),
+  });
 }
