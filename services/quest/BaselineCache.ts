@@ -11,12 +11,13 @@ import type { AccountContext } from '../AccountContext';
 
 export type BaselineCacheOptions = Pick<AccountContext, 'clock' | 'database' | 'sessionChanges'>;
 
-/** Stores the baselines after each change to the history, so that a start reads no samples. */
+/** Stores the baselines after each change to the recorded sessions, so that a start reads no samples. */
 export class BaselineCache {
   private readonly unsubscribe: Unsubscribe;
 
   constructor(private readonly options: BaselineCacheOptions) {
     this.unsubscribe = options.sessionChanges.subscribe((change) => {
+      if (change.type !== 'reloaded' && change.session.source === 'imported') return;
       const machineKinds =
         change.type === 'reloaded' ? MACHINE_KINDS : [change.session.machineKind];
       // A failed write loses nothing, because `loadBaselines` calculates what is not stored.

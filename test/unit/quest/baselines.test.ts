@@ -101,6 +101,14 @@ test.each(['saved', 'deleted', 'reloaded'] as const)(
   },
 );
 
+test('runs no statement when an imported session is saved', async () => {
+  const { connection, storeRide, emitSaved } = await createHarness();
+  const session = await storeRide([{ powerW: 150 }], { source: 'imported' });
+  connection.statementCount = 0;
+  await emitSaved(session);
+  expect(connection.statementCount).toBe(0);
+});
+
 test('includes a session whose saved event was lost', async () => {
   const { storeRide, emitSaved, loadBaselines } = await createHarness();
   await emitSaved(await storeRide([{ powerW: 150 }]));
