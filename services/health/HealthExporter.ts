@@ -30,11 +30,11 @@ import type { HealthStore } from './HealthStore';
 /** Deleting an absent record fails, and the error does not tell that case from others. */
 const MAX_DELETE_ATTEMPT_COUNT = 10;
 
-/**
- * Deletes, sessions and weight entries per run. With five records a session that is at most 700
- * calls, of the 1,000 that Health Connect allows in 15 minutes.
- */
+/** Deletes, sessions and weight entries per run, so that a backlog does not delay a new session. */
 const BATCH_SIZE = 100;
+
+/** `backlog` means that nothing failed and that the queue may hold more than this run's batch. */
+export type ExportResult = 'complete' | 'backlog' | 'failed';
 
 type HealthExporterOptions = Pick<AccountContext, 'clock' | 'database'> & {
   healthStore: HealthStore;
@@ -49,20 +49,32 @@ export class HealthExporter {
   constructor(private readonly options: HealthExporterOptions) {}
 
   /** A failure of the health store is recorded in the queue. Only a failure of SQLite rejects. */
-  async exportAll(): Promise<void> {
+  async exportBatch(): Promise<ExportResult> {
     const { clock, database, deletableTypes } = this.options;
     await this.applyWritableTypes();
+    const syncStates: HealthSyncState[] = [];
 
-    for (const pendingDelete of await listPendingDeletes(database, deletableTypes, BATCH_SIZE)) {
-      await this.deleteRecord(pendingDelete);
+    const pendingDeletes = await listPendingDeletes(database, deletableTypes, BATCH_SIZE);
+    for (const pendingDelete of pendingDeletes) {
+      syncStates.push(await this.deleteRecord(pendingDelete));
     }
-    for (const session of await listQueuedSessions(database, BATCH_SIZE)) {
-      await updateSessionSyncState(database, session, await this.writeSession(session));
+    const sessions = await listQueuedSessions(database, BATCH_SIZE);
+    for (const session of sessions) {
+      const syncState = await this.writeSession(session);
+      await updateSessionSyncState(database, session, syncState);
+      syncStates.push(syncState);
     }
-    for (const entry of await listQueuedWeightEntries(database, BATCH_SIZE)) {
+    const entries = await listQueuedWeightEntries(database, BATCH_SIZE);
+    for (const entry of entries) {
       const syncState = await this.writeRecord(buildWeightRecord(entry, clock.getTimeMs()));
       await updateWeightSyncState(database, entry, syncState);
+      syncStates.push(syncState);
     }
+
+    if (syncStates.includes('failed')) return 'failed';
+    const isBatchFull =
+      Math.max(pendingDeletes.length, sessions.length, entries.length) === BATCH_SIZE;
+    return isBatchFull ? 'backlog' : 'complete';
   }
 
   private applyWritableTypes(): Promise<void> {
@@ -75,17 +87,18 @@ export class HealthExporter {
     });
   }
 
-  private async deleteRecord(pendingDelete: PendingDelete): Promise<void> {
+  private async deleteRecord(pendingDelete: PendingDelete): Promise<HealthSyncState> {
     const { database, healthStore } = this.options;
     try {
       await healthStore.deleteRecord(pendingDelete);
     } catch {
       if (pendingDelete.failedDeleteCount + 1 < MAX_DELETE_ATTEMPT_COUNT) {
         await incrementFailedDeleteCount(database, pendingDelete);
-        return;
+        return 'failed';
       }
     }
     await removePendingDelete(database, pendingDelete);
+    return 'synced';
   }
 
   private async writeSession(session: Session): Promise<HealthSyncState> {

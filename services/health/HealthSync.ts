@@ -3,14 +3,18 @@ import { createStore } from 'zustand/vanilla';
 import { replaceSyncStates } from '../../database/healthQueueRepository';
 import { listEnabledTypes, restrictAccess, type HealthAccess } from '../../domain/health/access';
 import type { HealthDataType } from '../../domain/preferences';
+import type { CancelTimer } from '../../utils/clock';
 import { getLocalDate } from '../../utils/dates';
 import type { Unsubscribe } from '../../utils/Emitter';
 import { TaskQueue } from '../../utils/TaskQueue';
 import type { AccountContext } from '../AccountContext';
 import type { Calendar } from '../progress/Calendar';
-import { HealthExporter } from './HealthExporter';
+import { HealthExporter, type ExportResult } from './HealthExporter';
 import { HealthImporter } from './HealthImporter';
 import type { HealthStore } from './HealthStore';
+
+/** The window of Health Connect's rate limit. */
+const RETRY_DELAY_MS = 15 * 60_000;
 
 export interface HealthSyncSnapshot {
   /** What the system grants, whatever the user's toggles say. Absent until the first check. */
@@ -18,6 +22,13 @@ export interface HealthSyncSnapshot {
   /** True when the latest sync could not reach the health store or could not finish its reads. */
   hasSyncFailed: boolean;
 }
+
+interface SyncResult {
+  isImportComplete: boolean;
+  exportResult: ExportResult;
+}
+
+const FAILED_SYNC: SyncResult = { isImportComplete: false, exportResult: 'failed' };
 
 type HealthSyncOptions = Pick<
   AccountContext,
@@ -36,6 +47,7 @@ export class HealthSync {
   private readonly queue = new TaskQueue();
   private readonly subscriptions: Unsubscribe[];
   private waitingSync?: Promise<void>;
+  private cancelRetry?: CancelTimer;
   private isDisposed = false;
 
   constructor(private readonly options: HealthSyncOptions) {
@@ -54,9 +66,10 @@ export class HealthSync {
     this.waitingSync ??= this.queue.runTask(async () => {
       this.waitingSync = undefined;
       if (this.isDisposed) return;
-      const isComplete = await this.exchangeData().catch(() => false);
-      this.store.setState({ hasSyncFailed: !isComplete });
+      const result = await this.exchangeData().catch(() => FAILED_SYNC);
+      this.store.setState({ hasSyncFailed: !result.isImportComplete });
       this.options.refreshLocalQueries();
+      this.scheduleNextSync(result);
     });
     return this.waitingSync;
   }
@@ -80,11 +93,21 @@ export class HealthSync {
 
   dispose(): void {
     this.isDisposed = true;
+    this.cancelRetry?.();
     for (const unsubscribe of this.subscriptions) unsubscribe();
   }
 
-  /** Resolves to false when a read failed. */
-  private async exchangeData(): Promise<boolean> {
+  private scheduleNextSync({ isImportComplete, exportResult }: SyncResult): void {
+    this.cancelRetry?.();
+    if (this.isDisposed) return;
+    if (exportResult === 'backlog') {
+      void this.syncAll();
+    } else if (exportResult === 'failed' || !isImportComplete) {
+      this.cancelRetry = this.options.clock.setTimeout(() => void this.syncAll(), RETRY_DELAY_MS);
+    }
+  }
+
+  private async exchangeData(): Promise<SyncResult> {
     const { appState, clock, database } = this.options;
     const access = await this.refreshAccess().catch(async (error: unknown) => {
       await replaceSyncStates(database, ['pending'], 'failed');
@@ -103,8 +126,8 @@ export class HealthSync {
       }).importAll();
     }
     const deletableTypes = access.writableTypes;
-    await new HealthExporter({ ...this.options, writableTypes, deletableTypes }).exportAll();
-    return isImportComplete;
+    const exporter = new HealthExporter({ ...this.options, writableTypes, deletableTypes });
+    return { isImportComplete, exportResult: await exporter.exportBatch() };
   }
 
   private async refreshAccess(): Promise<HealthAccess> {

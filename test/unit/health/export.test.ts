@@ -134,12 +134,38 @@ describe('session records', () => {
 
     expect(await harness.getSyncState(await syncSession())).toBe('synced');
   });
+});
 
-  test('writes at most 100 sessions in one sync', async () => {
+describe('follow-up syncs', () => {
+  const RETRY_DELAY_MS = 15 * 60_000;
+
+  test('writes a backlog of more than one batch', async () => {
     for (let index = 0; index < 101; index += 1) await harness.addSession({ durationS: 1 });
     await harness.healthSync.syncAll();
+    await jest.advanceTimersByTimeAsync(0);
 
-    expect(harness.healthConnect.listRecords('ExerciseSession')).toHaveLength(100);
+    expect(harness.healthConnect.listRecords('ExerciseSession')).toHaveLength(101);
+  });
+
+  test('retries a failed write after 15 minutes', async () => {
+    harness.healthConnect.failCalls('insertRecords');
+    const session = await syncSession();
+    harness.healthConnect.onCall = undefined;
+
+    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS - 1);
+    expect(await harness.getSyncState(session)).toBe('failed');
+    await jest.advanceTimersByTimeAsync(1);
+    expect(await harness.getSyncState(session)).toBe('synced');
+  });
+
+  test('retries a failed delete after 15 minutes', async () => {
+    const { id } = await syncSession();
+    harness.healthConnect.failCalls('deleteRecordsByUuids');
+    await syncDeletion(id);
+    harness.healthConnect.onCall = undefined;
+    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+    expect(harness.listRecordTypes()).toEqual([]);
   });
 });
 
