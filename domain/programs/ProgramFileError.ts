@@ -6,7 +6,6 @@ type ProgramFileReason =
   | 'malformed'
   | 'notWorkout'
   | 'distanceBased'
-  | 'unknownDurationType'
   | 'unsupportedSport'
   | 'unsupportedStep'
   | 'missingDuration'

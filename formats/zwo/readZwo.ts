@@ -28,6 +28,13 @@ const SPORTS: readonly { pattern: RegExp; machineKind: MachineKind }[] = [
 const THRESHOLD_PACE_LIMITS_S_PER_KM = { min: 120, max: 1200 };
 /** A step of a run without an intensity gets this share of the threshold speed. */
 const FREE_RUN_SPEED_PCT = 60;
+/** Matches a whole CDATA section, or an ampersand outside one that starts no entity reference. */
+const CDATA_OR_AMPERSAND_PATTERN = /<!\[CDATA\[[^]*?(?:\]\]>|$)|&(?!#?\w+;)/g;
+
+export interface ZwoProgram extends ProgramDefinition {
+  /** A run without `<durationType>` is in metres if Zwift wrote it, and in seconds from other apps. */
+  isDurationUnitAssumed: boolean;
+}
 
 export function validateZwoSize(sizeBytes: number): void {
   if (sizeBytes === 0) throw new ProgramFileError('empty');
@@ -35,14 +42,15 @@ export function validateZwoSize(sizeBytes: number): void {
 }
 
 /** Converts a Zwift workout file to a valid program, or throws `ProgramFileError`. */
-export function readZwo(bytes: Uint8Array, fileName: string): ProgramDefinition {
+export function readZwo(bytes: Uint8Array, fileName: string): ZwoProgram {
   validateZwoSize(bytes.length);
   const root = parseDocument(bytes);
   if (root.name.toLowerCase() !== 'workout_file') throw new ProgramFileError('notWorkout');
   const machineKind = readMachineKind(root);
   const steps = listElements(root, 'workout').flatMap(({ children }) => children);
   if (steps.length === 0) throw new ProgramFileError('empty');
-  validateDurationType(root, machineKind);
+  const durationType = readDurationType(root);
+  if (durationType === 'distance') throw new ProgramFileError('distanceBased');
 
   const fileBlocks = steps.flatMap((step) => readBlock(step) ?? []);
   const problem = findProgramProblem({ blocks: fileBlocks });
@@ -56,17 +64,26 @@ export function readZwo(bytes: Uint8Array, fileName: string): ProgramDefinition 
     name: readName(root, fileName),
     machineKinds: [machineKind],
     blocks: restrictBlocks(blocks, [machineKind]),
+    isDurationUnitAssumed: machineKind === 'treadmill' && durationType === undefined,
   };
 }
 
 function parseDocument(bytes: Uint8Array): XmlElement {
   try {
-    return parseXml(bytes);
+    return parseXml(escapeAmpersands(bytes));
   } catch (error) {
     if (!(error instanceof XmlSyntaxError)) throw error;
     if (error.lineNumber === undefined) throw new ProgramFileError('notWorkout');
     throw new ProgramFileError('malformed', String(error.lineNumber));
   }
+}
+
+/** Published files have names such as "30 & 30" with no escaping, which is invalid XML. */
+function escapeAmpersands(bytes: Uint8Array): Uint8Array {
+  const markup = new TextDecoder()
+    .decode(bytes)
+    .replace(CDATA_OR_AMPERSAND_PATTERN, (match) => (match === '&' ? '&amp;' : match));
+  return new TextEncoder().encode(markup);
 }
 
 function readMachineKind(root: XmlElement): MachineKind {
@@ -76,13 +93,11 @@ function readMachineKind(root: XmlElement): MachineKind {
   return sport.machineKind;
 }
 
-function validateDurationType(root: XmlElement, machineKind: MachineKind): void {
+function readDurationType(root: XmlElement): 'time' | 'distance' | undefined {
   const durationType = readText(root, 'durationType').toLowerCase();
-  if (durationType === 'distance') throw new ProgramFileError('distanceBased');
-  // Without the element, a run's Duration is metres to some apps and seconds to others.
-  const isTimeByDefault = durationType === '' && machineKind !== 'treadmill';
-  if (durationType !== 'time' && !isTimeByDefault)
-    throw new ProgramFileError('unknownDurationType');
+  if (durationType === '') return undefined;
+  if (durationType === 'time' || durationType === 'distance') return durationType;
+  throw new ProgramFileError('invalidValue', `durationType="${durationType}"`);
 }
 
 /** A run's intensity is a share of the runner's pace, so it gives a speed only if the file has one. */

@@ -5,6 +5,9 @@ import type { VoiceCues } from '../voice/VoiceCues';
 import { getSegmentTitle, listVisibleTargets, type SettingTarget } from './segmentPresentation';
 import type { CurrentSegment, ProgramEvent } from './types';
 
+/** Cues are queued, so full descriptions of shorter segments would fall behind the program. */
+const MIN_DESCRIBED_DURATION_S = 10;
+
 type ProgramAnnouncerOptions = Pick<AccountContext, 'translate' | 'getFormatter'> & {
   programRunner: { events: Subscribable<ProgramEvent> };
   voiceCues: Pick<VoiceCues, 'speakCue' | 'describeDuration'>;
@@ -36,8 +39,11 @@ export class ProgramAnnouncer {
 
   private describeSegment(current: CurrentSegment): string {
     const { voiceCues, translate } = this.options;
+    const title = getSegmentTitle(translate, current.segment);
+    if (current.remainingS < MIN_DESCRIBED_DURATION_S) return title;
+
     const introduction = translate('programs.voice.segment', {
-      title: getSegmentTitle(translate, current.segment),
+      title,
       duration: voiceCues.describeDuration(current.remainingS),
     });
     const sentences = listVisibleTargets(current).map((target) => this.describeTarget(target));

@@ -13,11 +13,13 @@ import {
 } from '../../domain/programs/builtInPrograms';
 import { ProgramFileError } from '../../domain/programs/ProgramFileError';
 import { programSchema, type ProgramDefinition } from '../../domain/programs/programSchema';
+import { getProgramDurationS } from '../../domain/programs/programTotals';
 import type { TemplateId } from '../../domain/programs/templates';
 import type { Program } from '../../domain/programs/types';
 import { readZwo, validateZwoSize } from '../../formats/zwo/readZwo';
 import { Emitter } from '../../utils/Emitter';
 import type { AccountContext } from '../AccountContext';
+import type { ShowConfirmation } from '../feedback';
 import type { FileExchange, PickedFile } from '../files';
 
 export interface LibraryProgram extends Program {
@@ -32,8 +34,8 @@ interface ProgramImportResult {
 
 type ProgramLibraryOptions = Pick<
   AccountContext,
-  'clock' | 'createId' | 'database' | 'translate'
-> & { fileExchange: Pick<FileExchange, 'pickFiles'> };
+  'clock' | 'createId' | 'database' | 'getFormatter' | 'translate'
+> & { fileExchange: Pick<FileExchange, 'pickFiles'>; showConfirmation: ShowConfirmation };
 
 /** Holds the built-in programs and the user's own. */
 export class ProgramLibrary {
@@ -105,7 +107,27 @@ export class ProgramLibrary {
 
   private async importFile(file: PickedFile): Promise<void> {
     validateZwoSize(file.sizeBytes);
-    await this.saveProgram(readZwo(await file.readBytes(), file.name));
+    const { isDurationUnitAssumed, ...definition } = readZwo(await file.readBytes(), file.name);
+    if (isDurationUnitAssumed && !(await this.confirmTimeBased(definition))) {
+      throw new ProgramFileError('distanceBased');
+    }
+    await this.saveProgram(definition);
+  }
+
+  /** Shows the sum of the file's durations both as seconds and as metres. */
+  private confirmTimeBased(definition: ProgramDefinition): Promise<boolean> {
+    const { getFormatter, showConfirmation, translate } = this.options;
+    const total = getProgramDurationS(definition);
+    return showConfirmation({
+      title: translate('programs.import.unit.title'),
+      message: translate('programs.import.unit.message', {
+        name: definition.name,
+        duration: getFormatter().formatHoursAndMinutes(total),
+        distance: getFormatter().formatDistance(total).text,
+      }),
+      confirmLabel: translate('programs.import.unit.time'),
+      cancelLabel: translate('programs.import.unit.distance'),
+    });
   }
 
   private addTranslatedName(program: BuiltInProgram): LibraryProgram {

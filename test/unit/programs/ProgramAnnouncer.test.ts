@@ -10,9 +10,9 @@ const SEGMENTS: Segment[] = [
 ];
 
 /** Returns the signals from the second segment on. */
-async function recordSignals() {
+async function recordSignals(segments = SEGMENTS) {
   const workout = await startWorkout('bike', {
-    segments: SEGMENTS,
+    segments,
     preferences: { areVoiceCuesEnabled: true },
   });
   const cues: string[] = [];
@@ -35,6 +35,14 @@ test('speaks each segment and the end once', async () => {
     'Rest, 10 seconds.',
     'Program complete',
   ]);
+});
+
+test('speaks only the title of a segment under 10 s', async () => {
+  const { cues } = await recordSignals([
+    { role: 'warmUp', durationS: 5 },
+    { role: 'work', durationS: 9, powerW: 250 },
+  ]);
+  expect(cues[0]).toBe('Hard');
 });
 
 test('plays a haptic at each segment and at the end', async () => {

@@ -10,10 +10,11 @@ const VALID_FILE = { name: 'Free.zwo', content: buildZwo('<FreeRide Duration="60
 async function createLibrary() {
   const context = await createTestContext();
   const fileExchange = new FakeFileExchange(createTemporaryDirectory());
-  const library = new ProgramLibrary({ ...context, fileExchange });
+  const showConfirmation = jest.fn(() => Promise.resolve(true));
+  const library = new ProgramLibrary({ ...context, fileExchange, showConfirmation });
   const listNames = async (kind: MachineKind = 'bike') =>
     (await library.listOwnPrograms(kind)).map(({ name }) => name);
-  return { ...context, fileExchange, library, listNames };
+  return { ...context, fileExchange, showConfirmation, library, listNames };
 }
 
 test('names a built-in program in the current language', async () => {
@@ -91,5 +92,36 @@ describe('importPrograms', () => {
     await database.runScript('PRAGMA query_only = ON');
     await expect(library.importPrograms()).rejects.toThrow('readonly');
     expect(fileExchange.listCopies()).toEqual([]);
+  });
+});
+
+describe('a run without durationType', () => {
+  async function importRun({ isTimeBased }: { isTimeBased: boolean }) {
+    const { library, fileExchange, showConfirmation, listNames } = await createLibrary();
+    const content = buildZwo('<FreeRide Duration="2400"/>', '<sportType>run</sportType>');
+    fileExchange.selectedFiles = [{ name: 'Easy.zwo', content }];
+    showConfirmation.mockResolvedValue(isTimeBased);
+    const { rejectedFiles } = await library.importPrograms();
+    return { showConfirmation, rejectedFiles, savedNames: await listNames('treadmill') };
+  }
+
+  test('prompts with its total as a time and as a distance', async () => {
+    const { showConfirmation } = await importRun({ isTimeBased: true });
+    expect(showConfirmation).toHaveBeenCalledWith(
+      expect.objectContaining({
+        message: expect.stringMatching(/40\smin or 2\.40\skm/) as string,
+      }),
+    );
+  });
+
+  test('is saved when the user selects time', async () => {
+    expect((await importRun({ isTimeBased: true })).savedNames).toEqual(['Easy']);
+  });
+
+  test('is rejected when the user selects distance', async () => {
+    expect(await importRun({ isTimeBased: false })).toMatchObject({
+      savedNames: [],
+      rejectedFiles: [{ error: { reason: 'distanceBased' } }],
+    });
   });
 });

@@ -113,8 +113,17 @@ test.each([
 });
 
 test.each([
+  ['<sportType>run</sportType>', true],
+  [RUN_HEADER, false],
+  ['<sportType>bike</sportType>', false],
+])('the header "%s" sets isDurationUnitAssumed to %s', (header, expected) => {
+  expect(readProgram(STEADY_STEP, header).isDurationUnitAssumed).toBe(expected);
+});
+
+test.each([
   ['entities', 'Over &amp; under &#233;', 'Over & under é'],
-  ['CDATA and line breaks', '<![CDATA[3 <\n  4]]>', '3 < 4'],
+  ['an unescaped ampersand', '30 & 30', '30 & 30'],
+  ['CDATA and line breaks', '<![CDATA[3 <\n  4 & 5]]>', '3 < 4 & 5'],
   ['a control character', 'Tempo\0', 'Tempo'],
   ['digits only', '007', '007'],
   ['no text', ' ', 'Tuesday'],
@@ -155,7 +164,7 @@ describe('rejects', () => {
 
   test.each([
     ['<durationType>Distance</durationType>', 'distanceBased', ''],
-    ['<sportType>run</sportType>', 'unknownDurationType', ''],
+    ['<durationType>laps</durationType>', 'invalidValue', 'durationType="laps"'],
     ['<sportType>swim</sportType>', 'unsupportedSport', 'swim'],
     ['<tags>\n</tags>\n</tags>', 'malformed', '3'],
   ])('the header %j as %s', (header, reason, detail) => {
