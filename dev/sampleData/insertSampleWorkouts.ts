@@ -12,21 +12,20 @@ import { WORKOUT_PLANS, type WorkoutPlan } from './workoutPlans';
 
 const ID_PREFIX = '5a3b1eda-0000-4000-8000-';
 const WARM_UP_MIN = 4;
-/** The chance of a workout on each weekday, from Sunday. */
+/** The chance of a workout on each weekday of the latest week, from Sunday. */
 const WORKOUT_CHANCES = [0.3, 0.8, 0.15, 0.75, 0.2, 0.3, 0.75];
 
 /**
- * SQLite in a browser writes about 2 MB a second, and a year at 1 Hz takes 28 MB. So only the latest
- * two workouts of each plan have every sample. The others have just enough for their charts.
+ * The oldest workouts relative to the latest. Every workout has one sample a second, and SQLite in a
+ * browser writes about 2 MB a second, so fewer and shorter workouts also keep the load fast.
  */
-const SPARSE_SAMPLE_INTERVAL_S = 12;
+const INITIAL_FACTORS = { frequency: 0.4, duration: 0.38, fitness: 0.88 };
 
 interface WorkoutCopy {
   startedAtMs: number;
   durationS: number;
   /** Scales speed and power. */
   fitnessFactor: number;
-  isSparse: boolean;
 }
 
 interface Workout {
@@ -34,7 +33,7 @@ interface Workout {
   samples: Sample[];
 }
 
-/** Replaces the sample workouts with about three a week on `dates`, which are oldest first. */
+/** Replaces the sample workouts with up to three a week on `dates`, which are oldest first. */
 export async function insertSampleWorkouts(
   executor: SqlExecutor,
   profile: Profile,
@@ -43,9 +42,12 @@ export async function insertSampleWorkouts(
   const getRandom = createRandom(20_240_607);
   const startTimesMs = [...dates]
     .reverse()
-    .filter(
-      (date, index) => index === 0 || getRandom(0, 1) < (WORKOUT_CHANCES[moment(date).day()] ?? 0),
-    )
+    .filter((date, index) => {
+      const chance =
+        (WORKOUT_CHANCES[moment(date).day()] ?? 0) *
+        getTrendFactor('frequency', index / dates.length);
+      return index === 0 || getRandom(0, 1) < chance;
+    })
     .map((date) => moment(date).hour(18).minute(getRandom(0, 60)).valueOf());
   await executor.runStatement('DELETE FROM session WHERE id LIKE ?', [`${ID_PREFIX}%`]);
 
@@ -59,16 +61,21 @@ export async function insertSampleWorkouts(
     await insertSamples(executor, latest.session.id, latest.samples);
 
     for (const [index, startedAtMs] of earlierStartsMs.entries()) {
-      const durationS = Math.round(latest.session.durationS * getRandom(0.65, 1));
-      const fitnessFactor = getRandom(0.97, 1.02) - (0.12 * index) / earlierStartsMs.length;
+      const ageFraction = (index + 1) / earlierStartsMs.length;
+      const durationFactor = getTrendFactor('duration', ageFraction) * getRandom(0.9, 1);
       await copyWorkout(executor, latest, {
         startedAtMs,
-        durationS,
-        fitnessFactor,
-        isSparse: index > 0,
+        durationS: Math.round(latest.session.durationS * durationFactor),
+        fitnessFactor: getTrendFactor('fitness', ageFraction) * getRandom(0.98, 1.03),
       });
     }
   }
+}
+
+/** Falls from 1 at `ageFraction` 0, the latest date, to the initial factor at 1, the oldest. */
+function getTrendFactor(name: keyof typeof INITIAL_FACTORS, ageFraction: number): number {
+  const initialFactor = INITIAL_FACTORS[name];
+  return initialFactor + (1 - initialFactor) * (1 - ageFraction) ** 2;
 }
 
 function buildIdentity(
@@ -134,7 +141,7 @@ function buildWorkout(
 async function copyWorkout(
   executor: SqlExecutor,
   { session, samples }: Workout,
-  { startedAtMs, durationS, fitnessFactor, isSparse }: WorkoutCopy,
+  { startedAtMs, durationS, fitnessFactor }: WorkoutCopy,
 ): Promise<void> {
   const offsetMs = startedAtMs - session.startedAtMs;
   const copiedSamples = samples.slice(0, durationS).map((sample) => ({
@@ -149,25 +156,13 @@ async function copyWorkout(
     ...buildIdentity(startedAtMs),
     ...calculateSessionTotals(copiedSamples, session),
   };
-  const intervalS = isSparse ? SPARSE_SAMPLE_INTERVAL_S : 1;
-  // Sparse samples get no distance, because its jumps would read as record speeds.
-  const distanceFactor = isSparse ? null : fitnessFactor;
   await upsertSession(executor, copy);
   await executor.runStatement(
     `INSERT INTO sample (session_id, t, timestamp_ms, speed_kmh, power_w, distance_m, cadence, hr,
        incline_pct, resistance)
      SELECT ?, t, timestamp_ms + ?, speed_kmh * ?, ROUND(power_w * ?), distance_m * ?, cadence, hr,
        incline_pct, resistance
-     FROM sample WHERE session_id = ? AND t < ? AND t % ? = 0`,
-    [
-      copy.id,
-      offsetMs,
-      fitnessFactor,
-      fitnessFactor,
-      distanceFactor,
-      session.id,
-      durationS,
-      intervalS,
-    ],
+     FROM sample WHERE session_id = ? AND t < ?`,
+    [copy.id, offsetMs, fitnessFactor, fitnessFactor, fitnessFactor, session.id, durationS],
   );
 }
