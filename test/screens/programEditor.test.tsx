@@ -36,6 +36,13 @@ describe('Programs', () => {
     expect(screen.queryByLabelText(/^(Tempo|Sweet spot), /)).toBeNull();
   });
 
+  test('shows one page of a long list after a change of filter', async () => {
+    const rowerProgram = buildProgram({ name: 'Own', machineKinds: ['rower'] });
+    await renderBikePrograms(buildProgram(), ...Array<ProgramDefinition>(32).fill(rowerProgram));
+    await pressControl('radio', 'Rower');
+    expect(screen.getAllByLabelText('Own, 10 min')).toHaveLength(30);
+  });
+
   test('reorders programs with the move buttons', async () => {
     await renderBikePrograms(buildProgram({ name: 'Own B' }), buildProgram({ name: 'Own A' }));
     await pressButton('Reorder Own A');

@@ -55,8 +55,9 @@ export function SortableList<Item>({
   const { colors } = useTheme();
   const { haptics } = useServices();
   const [expandedKey, setExpandedKey] = useState<string>();
-  const [deferredCount, setDeferredCount] = useState(Math.max(0, items.length - PAGE_SIZE));
-  const visibleCount = Math.max(PAGE_SIZE, items.length - deferredCount);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  // An item that the user adds to a fully visible list must not need "Show more".
+  if (items.length === visibleCount + 1) setVisibleCount(items.length);
   const canReorder = items.length > 1;
 
   function moveItem(item: Item, targetIndex: number): void {
@@ -129,7 +130,7 @@ export function SortableList<Item>({
           variant="plain"
           icon="chevron-down"
           label={t('programs.showMore')}
-          onPress={() => setDeferredCount(Math.max(0, deferredCount - PAGE_SIZE))}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
     </>
