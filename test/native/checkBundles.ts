@@ -8,6 +8,8 @@ import * as z from 'zod';
 import { createOutputDirectory, PROJECT_DIRECTORY, runExpo } from './runExpo';
 
 const PLATFORMS = ['android', 'ios'] as const;
+/** The Linux build of the Hermes compiler exists only for x64. */
+const CAN_COMPILE_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
 
 const platformFilesSchema = z.object({
   bundle: z.string(),
@@ -37,6 +39,7 @@ runExpo(PROJECT_DIRECTORY, [
   '--output-dir',
   outputDirectory,
   '--source-maps',
+  ...(CAN_COMPILE_BYTECODE ? [] : ['--no-bytecode']),
 ]);
 
 const { fileMetadata } = metadataSchema.parse(readOutputJson('metadata.json'));
@@ -54,7 +57,5 @@ for (const platform of PLATFORMS) {
 
   const bundleSize = formatTotalSize([bundle]);
   const assetSize = formatTotalSize(assets.map((asset) => asset.path));
-  console.log(
-    `${platform}: ${sources.length} modules, bytecode ${bundleSize}, assets ${assetSize}`,
-  );
+  console.log(`${platform}: ${sources.length} modules, bundle ${bundleSize}, assets ${assetSize}`);
 }
