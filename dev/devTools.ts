@@ -10,7 +10,7 @@ const emailCodesSchema = z.array(z.object({ email: z.string(), code: z.string() 
 export interface DevTools {
   services: AppServices;
   standIns: StandIns;
-  /** The codes that the dev server's SMTP server has received, newest first. */
+  /** The codes that the dev server's SMTP server has received, newest first. Empty on a phone. */
   listEmailCodes: () => Promise<z.infer<typeof emailCodesSchema>>;
   /** Signs in through the real email flow. */
   signInTestUser: (email?: string) => Promise<void>;
@@ -28,7 +28,7 @@ export function createDevTools(services: AppServices, standIns: StandIns): DevTo
   async function signInTestUser(email = TEST_EMAIL): Promise<void> {
     await services.authClient.requestEmailCode(email, services.i18n.language);
     const message = (await listEmailCodes()).find((candidate) => candidate.email === email);
-    if (!message) throw new Error(`the dev server has no code for ${email}`);
+    if (!message) throw new Error(`the code for ${email} is only in the dev server's terminal`);
     await services.accountManager.signIn({ provider: 'email', ...message });
   }
 

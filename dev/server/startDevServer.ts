@@ -23,6 +23,7 @@ interface DevServerOptions {
 
 // Constant, so that a restart signs nobody out.
 const DEV_TOKEN_SECRET = 'stillmile-development-token-secret';
+const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|(127|10|172|192)(\.\d+){3})(:\d+)?$/;
 
 /** Starts the real server with local stand-ins. Its `close()` stops them too. */
@@ -60,7 +61,10 @@ export async function startDevServer({
     origin: PREVIEW_ORIGIN_PATTERN,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
   });
-  server.get('/dev/email-codes', () => emailCodes);
+  // Other devices on the network must not read sign-in codes.
+  server.get('/dev/email-codes', (request) =>
+    LOOPBACK_ADDRESSES.includes(request.ip) ? emailCodes : [],
+  );
   server.addHook('onClose', async () => {
     await Promise.all([mailServer.close(), database.$client.end()]);
   });
