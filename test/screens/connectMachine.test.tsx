@@ -159,6 +159,18 @@ describe('connecting', () => {
     expectModePicker();
   });
 
+  test('disconnects a machine that answers after the user went back', async () => {
+    const { phone } = await renderApp();
+    const bike = phone.bleTransport.addMachine('bike');
+    await openConnectMachine();
+    bike.powerOff();
+    await pressDevice(bike);
+    await pressButton('Back');
+    await runAction(() => bike.powerOn());
+    await advanceTime(1000);
+    expect(bike.isConnected).toBe(false);
+  });
+
   test('reports a device without a supported service', async () => {
     const { phone } = await renderApp();
     await connectMachine(phone.bleTransport.addDevice({ name: 'Speaker', services: {} }));

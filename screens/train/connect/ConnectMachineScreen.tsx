@@ -25,11 +25,17 @@ export function ConnectMachineScreen({
 }: TabScreenProps<TrainStackParamList, 'ConnectMachine'>): ReactElement {
   const { t } = useTranslation();
   const { showConfirmation } = useServices();
-  const { recorder, workoutControls } = useAccountServices();
+  const { connectionManager, recorder, workoutControls } = useAccountServices();
   const { status, devices } = useDeviceScan();
   const attempt = useConnectAttempt((result) => {
-    if (result.type === 'machineConnected' && navigation.isFocused())
+    if (result.type !== 'machineConnected') return;
+    const isScreenInStack = navigation.getState().routes.some(({ name }) => name === route.name);
+    if (navigation.isFocused()) {
       navigation.navigate('ModePicker', route.params);
+    } else if (!isScreenInStack && !recorder.store.getState().live) {
+      // The user went back during the attempt, and an unused connection locks out other apps.
+      void connectionManager.disconnectMachine();
+    }
   });
 
   const selection = useAction(async (device: DiscoveredDevice) => {

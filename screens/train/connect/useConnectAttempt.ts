@@ -18,24 +18,22 @@ export interface ConnectAttempt {
   clearAttempt: () => void;
 }
 
-/** `onResult` is called for the latest attempt only, and not after the caller has unmounted. */
+/** `onResult` is called for each attempt, also after the caller has unmounted. */
 export function useConnectAttempt(onResult: (result: ConnectResult) => void): ConnectAttempt {
   const { haptics } = useServices();
   const { connectionManager } = useAccountServices();
-  const action = useAction(({ device, machineKind }: ConnectRequest) =>
-    connectionManager.connectDevice(device, machineKind),
-  );
-
-  function handleResult(result: ConnectResult): void {
+  const action = useAction(async ({ device, machineKind }: ConnectRequest) => {
+    const result = await connectionManager.connectDevice(device, machineKind);
     haptics.playHaptic(result.type === 'failed' ? 'warning' : 'success');
     onResult(result);
-  }
+    return result;
+  });
 
   return {
     request: action.variables,
     result: action.data,
     isPending: action.isPending,
-    connectDevice: (request) => action.mutate(request, { onSuccess: handleResult }),
+    connectDevice: action.mutate,
     clearAttempt: action.reset,
   };
 }
