@@ -3,21 +3,22 @@ import { validateActivityCount } from '../../domain/fileLimits';
 import { FileRejectedError } from '../../domain/FileRejectedError';
 import { MACHINE_KINDS, type MachineKind } from '../../domain/machine';
 import { SAMPLE_INTERVAL_MS } from '../../domain/session/limits';
-import { runInBatches, type ReportProgress } from '../../utils/progress';
-import { convertSpeedToKmh, sumTotals } from '../optionalNumbers';
+import type { ReportProgress } from '../../utils/progress';
+import { sumTotals } from '../optionalNumbers';
 import {
   findChild,
   listChildren,
   listDescendants,
-  parseDeferredElements,
-  parseXml,
+  parseXmlInChunks,
   XmlSyntaxError,
+  type ConsumeElement,
   type XmlElement,
 } from '../xml/parseXml';
+import { convertTrackpoint } from './convertTrackpoint';
 import { parseNumber, parseTime } from './values';
 
-const ROOT_NAME = 'TrainingCenterDatabase';
-const ROOT_SEARCH_LENGTH_BYTES = 4096;
+const ROOT_TAG_PATTERN = /<([\w.-]+:)?TrainingCenterDatabase\b/;
+const ROOT_SEARCH_LENGTH_BYTES = 65_536;
 /** Lap start times are whole seconds and lap durations are not. */
 const MIN_LAP_PAUSE_MS = 2000;
 
@@ -44,65 +45,29 @@ export async function readTcx(
   bytes: Uint8Array,
   reportProgress: ReportProgress,
 ): Promise<Activity[]> {
-  try {
-    const root = parseXml(bytes, ['Trackpoint']);
-    if (root.name !== ROOT_NAME)
-      throw new FileRejectedError('notActivity', `root element is ${root.name}`);
-    const activities = listDescendants(root, 'Activity');
-    validateActivityCount(activities.length);
-    const pointsByTrack = await readTracks(
-      activities.flatMap((activity) => listDescendants(activity, 'Track')),
-      reportProgress,
-    );
-    return activities.map((activity) => convertActivity(activity, pointsByTrack));
-  } catch (error) {
-    if (!(error instanceof XmlSyntaxError)) throw error;
-    const isTcx = new TextDecoder()
-      .decode(bytes.subarray(0, ROOT_SEARCH_LENGTH_BYTES))
-      .includes(ROOT_NAME);
-    throw new FileRejectedError(isTcx ? 'damaged' : 'notActivity', error.message);
-  }
-}
+  const prolog = new TextDecoder().decode(bytes.subarray(0, ROOT_SEARCH_LENGTH_BYTES));
+  if (!ROOT_TAG_PATTERN.test(prolog))
+    throw new FileRejectedError('notActivity', 'file has no TrainingCenterDatabase element');
 
-async function readTracks(
-  tracks: readonly XmlElement[],
-  reportProgress: ReportProgress,
-): Promise<PointsByTrack> {
   const pointsByTrack = new Map<XmlElement, ActivityPoint[]>();
-  for (const [trackIndex, track] of tracks.entries()) {
-    const points: ActivityPoint[] = [];
-    await runInBatches(
-      listChildren(track, 'Trackpoint'),
-      (fraction) => reportProgress((trackIndex + fraction) / tracks.length),
-      (batch) =>
-        points.push(
-          ...parseDeferredElements(batch).flatMap((element) => convertTrackpoint(element) ?? []),
-        ),
-    );
-    pointsByTrack.set(track, points);
-  }
-  return pointsByTrack;
-}
-
-function convertTrackpoint(trackpoint: XmlElement): ActivityPoint | undefined {
-  const time = parseTime(findChild(trackpoint, 'Time')?.text);
-  if (time === undefined) return undefined;
-  // Exporters differ in the wrapper: one TPX, one TPX per value, an older name, or none.
-  const extensions = findChild(trackpoint, 'Extensions')?.children.flatMap((child) => [
-    child,
-    ...child.children,
-  ]);
-  const readExtension = (name: string): number | undefined =>
-    parseNumber(extensions?.find((element) => element.name === name)?.text);
-  const heartRate = findChild(trackpoint, 'HeartRateBpm');
-  return {
-    timeMs: time.timeMs,
-    speedKmh: convertSpeedToKmh(readExtension('Speed')),
-    powerW: readExtension('Watts'),
-    cadence: readExtension('RunCadence') ?? readChildNumber(trackpoint, 'Cadence'),
-    hr: readChildNumber(heartRate, 'Value') ?? parseNumber(heartRate?.text),
-    distanceM: readChildNumber(trackpoint, 'DistanceMeters'),
+  const consumeTrackpoint: ConsumeElement = (element, parent) => {
+    if (element.name !== 'Trackpoint') return false;
+    const point = convertTrackpoint(element);
+    const points = pointsByTrack.get(parent) ?? [];
+    if (point) points.push(point);
+    pointsByTrack.set(parent, points);
+    return true;
   };
+  const root = await parseXmlInChunks(bytes, reportProgress, consumeTrackpoint).catch(
+    (error: unknown) => {
+      throw error instanceof XmlSyntaxError
+        ? new FileRejectedError('damaged', error.message)
+        : error;
+    },
+  );
+  const activities = listDescendants(root, 'Activity');
+  validateActivityCount(activities.length);
+  return activities.map((activity) => convertActivity(activity, pointsByTrack));
 }
 
 function convertActivity(activity: XmlElement, pointsByTrack: PointsByTrack): Activity {
@@ -173,6 +138,6 @@ function getTimeSpan(points: readonly ActivityPoint[]): TimeInterval {
   };
 }
 
-function readChildNumber(parent: XmlElement | undefined, name: string): number | undefined {
+function readChildNumber(parent: XmlElement, name: string): number | undefined {
   return parseNumber(findChild(parent, name)?.text);
 }

@@ -2,7 +2,7 @@ import { FileRejectedError } from '../../domain/FileRejectedError';
 
 const NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d{1,3})?$/i;
 /** xsd:double allows these, and exporters write them after a division by zero. */
-const ABSENT_NUMBER_PATTERN = /^(|nan|[+-]?inf(inity)?)$/i;
+const ABSENT_NUMBER_PATTERN = /^(nan|[+-]?inf(inity)?)$/i;
 const TIME_PATTERN =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(\.\d+)? ?(?:(Z)|([+-]\d\d):?(\d\d)?)?$/i;
 
@@ -13,7 +13,9 @@ export interface TcxTime {
 }
 
 export function parseNumber(text = ''): number | undefined {
-  if (NUMBER_PATTERN.test(text) && Number.isFinite(Number(text))) return Number(text);
+  if (text === '') return undefined;
+  const value = Number(text);
+  if (NUMBER_PATTERN.test(text) && Number.isFinite(value)) return value;
   if (ABSENT_NUMBER_PATTERN.test(text)) return undefined;
   throw new FileRejectedError('invalidValue', `"${text}" is not an xsd:double`, text);
 }

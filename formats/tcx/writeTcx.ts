@@ -6,7 +6,7 @@ import { clampNumber, roundToDigits } from '../../utils/numbers';
 import { runInBatches, type ReportProgress } from '../../utils/progress';
 import { createTimeFormatter } from '../createTimeFormatter';
 import { divideOptional } from '../optionalNumbers';
-import { buildXml, XML_DECLARATION } from '../xml/buildXml';
+import { escapeXml } from '../xml/escapeXml';
 
 const TCX_NAMESPACE = 'http://www.garmin.com/xmlschemas/TrainingCenterDatabase/v2';
 const EXTENSION_NAMESPACE = 'http://www.garmin.com/xmlschemas/ActivityExtension/v2';
@@ -50,7 +50,7 @@ export async function writeTcx(
   const avgCadence = splitCadence(session.avgCadence, machineKind);
 
   const lines = [
-    XML_DECLARATION,
+    '<?xml version="1.0" encoding="UTF-8"?>',
     `<TrainingCenterDatabase xmlns="${TCX_NAMESPACE}" xmlns:ns3="${EXTENSION_NAMESPACE}">`,
     '<Activities>',
     `<Activity Sport="${SPORT_BY_MACHINE_KIND[machineKind] ?? 'Other'}">`,
@@ -75,7 +75,8 @@ export async function writeTcx(
       buildNumber('ns3:AvgWatts', session.avgPowerW, UNSIGNED_SHORT),
     ]),
     '</Lap>',
-    buildActivityDetails(session),
+    wrapMarkup('Notes', escapeXml(session.deviceName ?? '')),
+    wrapMarkup('Extensions', buildOwnExtension(session)),
     '</Activity>',
     '</Activities>',
     '</TrainingCenterDatabase>',
@@ -103,18 +104,15 @@ function buildTrackpoint(
 }
 
 /** TCX has no field for most machine kinds, the time zone or a cycle count. Other apps skip ours. */
-function buildActivityDetails(session: Session): string {
-  return buildXml({
-    Notes: session.deviceName,
-    Extensions: {
-      Stillmile: {
-        '@_xmlns': OWN_NAMESPACE,
-        '@_MachineKind': session.machineKind,
-        '@_LocalStartTime': createTimeFormatter(session.utcOffsetMin)(session.startedAtMs),
-        '@_CycleCount': getCycleCount(session),
-      },
-    },
-  });
+function buildOwnExtension(session: Session): string {
+  const attributes = [
+    `xmlns="${OWN_NAMESPACE}"`,
+    `MachineKind="${session.machineKind}"`,
+    `LocalStartTime="${createTimeFormatter(session.utcOffsetMin)(session.startedAtMs)}"`,
+  ];
+  const cycleCount = getCycleCount(session);
+  if (cycleCount !== undefined) attributes.push(`CycleCount="${cycleCount}"`);
+  return `<Stillmile ${attributes.join(' ')}/>`;
 }
 
 /** TCX has a separate element for the cadence of a run. */
@@ -136,7 +134,7 @@ function wrapExtensions(name: string, elements: readonly string[]): string {
   return wrapMarkup('Extensions', wrapMarkup(name, elements.join('')));
 }
 
-/** `markup` is not escaped. Text from a user or a device goes through `buildXml`. */
+/** `markup` is not escaped. Text from a user or a device goes through `escapeXml`. */
 function wrapMarkup(name: string, markup: string): string {
   return markup === '' ? '' : `<${name}>${markup}</${name}>`;
 }

@@ -1,7 +1,9 @@
-import { XMLParser, XMLValidator, type X2jOptions } from 'fast-xml-parser';
+import { SaxesParser } from 'saxes';
 
-/** Element and attribute names have no namespace prefix. */
+import type { ReportProgress } from '../../utils/progress';
+
 export interface XmlElement {
+  /** Without a namespace prefix. */
   name: string;
   attributes: Partial<Record<string, string>>;
   /** In document order. */
@@ -10,9 +12,13 @@ export interface XmlElement {
   text: string;
 }
 
+/** Receives each complete element, and returns true to leave it out of the tree. */
+export type ConsumeElement = (element: XmlElement, parent: XmlElement) => boolean;
+
 export class XmlSyntaxError extends Error {
   constructor(
     message: string,
+    /** Absent when the error precedes the root element, as in a file that is not XML. */
     readonly lineNumber?: number,
   ) {
     super(message);
@@ -20,46 +26,35 @@ export class XmlSyntaxError extends Error {
   }
 }
 
-/** With `preserveOrder`, a node is `{ '#text': text }` or `{ [name]: children, ':@': attributes }`. */
-type OrderedNode = Record<string, unknown>;
-
-const TEXT_KEY = '#text';
-const ATTRIBUTES_KEY = ':@';
-
-const PARSER_OPTIONS: X2jOptions = {
-  preserveOrder: true,
-  ignoreAttributes: false,
-  attributeNamePrefix: '',
-  removeNSPrefix: true,
-  parseTagValue: false,
-  ignorePiTags: true,
-  // Without this, a character reference such as &#233; is not decoded.
-  htmlEntities: true,
-};
-
+const CHUNK_SIZE_BYTES = 32_768;
+/** Bounds the recursion of `listDescendants`. */
+const MAX_DEPTH = 100;
 /**
- * Parses a UTF-8 document and returns its root element, or throws `XmlSyntaxError`.
- * An element named in `deferredNames` keeps its markup in `text`, for `parseDeferredElements`.
+ * Errors in free text, which leave the structure unambiguous: a control character, `<` in an
+ * attribute, and an entity such as `&nbsp;`, which stays as text.
  */
-export function parseXml(bytes: Uint8Array, deferredNames: readonly string[] = []): XmlElement {
-  // Some exporters write spaces before the XML declaration.
-  const markup = new TextDecoder().decode(bytes).trimStart();
-  // No supported format declares entities, and nested ones expand exponentially.
-  if (markup.includes('<!ENTITY')) throw new XmlSyntaxError('entity declarations are not allowed');
-  // The parser returns a wrong tree for malformed XML, without an error.
-  const validation = XMLValidator.validate(markup);
-  if (validation !== true) throw new XmlSyntaxError(validation.err.msg, validation.err.line);
+const TOLERATED_ERROR_PATTERN = /: (disallowed character|undefined entity)\.$/;
 
-  const stopNodes = deferredNames.map((name) => `..${name}`);
-  const [root] = parseElements(markup, { ...PARSER_OPTIONS, stopNodes });
-  if (root === undefined) throw new XmlSyntaxError('document has no root element');
-  return root;
+/** Parses a UTF-8 document and returns its root element, or throws `XmlSyntaxError`. */
+export function parseXml(bytes: Uint8Array): XmlElement {
+  const builder = new TreeBuilder(() => false);
+  builder.writeChunk(bytes);
+  return builder.closeDocument();
 }
 
-/** Parses the content that `parseXml` deferred, so that a long document is read in batches. */
-export function parseDeferredElements(elements: readonly XmlElement[]): XmlElement[] {
-  const markup = elements.map(({ name, text }) => `<${name}>${text}</${name}>`).join('');
-  return parseElements(markup, PARSER_OPTIONS);
+/** Like `parseXml`, for a long document. It reports progress after each chunk. */
+export async function parseXmlInChunks(
+  bytes: Uint8Array,
+  reportProgress: ReportProgress,
+  consumeElement: ConsumeElement,
+): Promise<XmlElement> {
+  const builder = new TreeBuilder(consumeElement);
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
+    const chunk = bytes.subarray(offset, offset + CHUNK_SIZE_BYTES);
+    builder.writeChunk(chunk);
+    await reportProgress((offset + chunk.length) / bytes.length);
+  }
+  return builder.closeDocument();
 }
 
 export function findChild(parent: XmlElement | undefined, name: string): XmlElement | undefined {
@@ -77,26 +72,59 @@ export function listDescendants(parent: XmlElement, name: string): XmlElement[] 
   );
 }
 
-function parseElements(markup: string, options: X2jOptions): XmlElement[] {
-  try {
-    return convertNodes(new XMLParser(options).parse(markup) as OrderedNode[]).children;
-  } catch (error) {
-    // The parser has limits of its own, such as a nesting depth of 100.
-    throw new XmlSyntaxError(String(error));
-  }
-}
+/** saxes never expands a declared entity, so a document cannot grow while it is parsed. */
+class TreeBuilder {
+  private readonly decoder = new TextDecoder();
+  private readonly parser = new SaxesParser();
+  private readonly document: XmlElement = { name: '', attributes: {}, children: [], text: '' };
+  private readonly ancestors: XmlElement[] = [];
+  private current = this.document;
+  private isFirstChunk = true;
 
-function convertNodes(nodes: readonly OrderedNode[]): Pick<XmlElement, 'children' | 'text'> {
-  const children: XmlElement[] = [];
-  let text = '';
-  for (const node of nodes) {
-    const name = Object.keys(node).find((key) => key !== ATTRIBUTES_KEY) ?? TEXT_KEY;
-    if (name === TEXT_KEY) {
-      text += node[TEXT_KEY] as string;
-    } else {
-      const attributes = (node[ATTRIBUTES_KEY] ?? {}) as XmlElement['attributes'];
-      children.push({ name, attributes, ...convertNodes(node[name] as OrderedNode[]) });
-    }
+  constructor(private readonly consumeElement: ConsumeElement) {
+    const appendText = (text: string): void => {
+      this.current.text += text;
+    };
+    this.parser.on('opentag', ({ name, attributes }) => this.openElement(name, attributes));
+    this.parser.on('text', appendText);
+    this.parser.on('cdata', appendText);
+    this.parser.on('closetag', () => this.closeElement());
+    this.parser.on('error', ({ message }) => {
+      if (!TOLERATED_ERROR_PATTERN.test(message)) throw this.createError(message);
+    });
   }
-  return { children, text: text.trim() };
+
+  writeChunk(bytes: Uint8Array): void {
+    const markup = this.decoder.decode(bytes, { stream: true });
+    // Some exporters write spaces before the XML declaration.
+    this.parser.write(this.isFirstChunk ? markup.trimStart() : markup);
+    this.isFirstChunk = false;
+  }
+
+  closeDocument(): XmlElement {
+    this.parser.close();
+    const [root] = this.document.children;
+    if (root === undefined) throw new XmlSyntaxError('document has no root element');
+    return root;
+  }
+
+  private openElement(qualifiedName: string, attributes: XmlElement['attributes']): void {
+    if (this.ancestors.length === MAX_DEPTH) throw this.createError(`depth exceeds ${MAX_DEPTH}`);
+    const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+    this.ancestors.push(this.current);
+    this.current = { name, attributes, children: [], text: '' };
+  }
+
+  private closeElement(): void {
+    const element = this.current;
+    const parent = this.ancestors.pop() ?? this.document;
+    element.text = element.text.trim();
+    if (!this.consumeElement(element, parent)) parent.children.push(element);
+    this.current = parent;
+  }
+
+  private createError(message: string): XmlSyntaxError {
+    const hasRoot = this.ancestors.length + this.document.children.length > 0;
+    return new XmlSyntaxError(message, hasRoot ? this.parser.line : undefined);
+  }
 }

@@ -5,7 +5,7 @@ import { FileRejectedError } from '../../../domain/FileRejectedError';
 import { readFit } from '../../../formats/fit/readFit';
 import { readTcx } from '../../../formats/tcx/readTcx';
 import { parseTime } from '../../../formats/tcx/values';
-import { parseXml, XmlSyntaxError } from '../../../formats/xml/parseXml';
+import { parseXml, parseXmlInChunks, XmlSyntaxError } from '../../../formats/xml/parseXml';
 import { buildLap, buildTcx, buildTrackpoint, TCX_START_TIME_MS } from '../../support/buildTcx';
 import { ignoreProgress } from './buildExportCase';
 
@@ -23,9 +23,29 @@ describe('parseXml', () => {
     );
   });
 
+  it('does not expand a declared entity', () => {
+    const markup = '<!DOCTYPE a [<!ENTITY x "x"><!ENTITY y "&x;&x;">]><a>&y;</a>';
+    expect(parseXml(encodeText(markup)).text).toBe('&y;');
+  });
+
+  it('decodes a character that a chunk boundary splits', async () => {
+    const text = 'é'.repeat(20_000);
+    const root = await parseXmlInChunks(encodeText(`<a>${text}</a>`), ignoreProgress, () => false);
+    expect(root.text).toBe(text);
+  });
+
+  it.each([
+    ['a control character', '<a>\u0001<b/></a>'],
+    ['"<" in an attribute', '<a message="cadence < 60"><b/></a>'],
+    ['an HTML entity', '<a>&nbsp;<b/></a>'],
+  ])('tolerates %s', (_, markup) => {
+    expect(parseXml(encodeText(markup)).children).toMatchObject([{ name: 'b' }]);
+  });
+
   it.each([
     ['an empty document', ''],
-    ['nested entities', '<!DOCTYPE a [<!ENTITY x "x"><!ENTITY y "&x;&x;">]><a>&y;</a>'],
+    ['a comment with an ambiguous end', '<a><!-- x ---><b/><!-- y --></a>'],
+    ['two root elements', '<a/><a/>'],
     ['10,000 levels of nesting', '<a>'.repeat(10_000) + '</a>'.repeat(10_000)],
   ])('rejects %s', (_, markup) => {
     expect(() => parseXml(encodeText(markup))).toThrow(XmlSyntaxError);
