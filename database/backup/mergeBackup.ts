@@ -37,15 +37,21 @@ export function mergeBackup(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   return runWithAttachedBackup(database, filePath, async (executor) => {
-    await runInTransaction(executor, async () => {
-      for (const rule of TABLE_RULES) {
-        const query = buildNewRowQuery(rule, await buildSelectList(executor, rule));
-        await executor.runStatement(`INSERT INTO main.${rule.table} ${query}`);
-      }
-      await copySessions(executor, onProgress);
-    });
-    // The write-ahead log is now as large as the added data. The rows are committed either way.
-    await executor.runScript('PRAGMA main.wal_checkpoint(TRUNCATE)').catch(() => undefined);
+    // The write-ahead log would hold a second copy of each added page, and each read would search
+    // all of it. A rollback journal holds only the existing pages that change.
+    await executor.runScript('PRAGMA main.journal_mode = DELETE');
+    try {
+      await runInTransaction(executor, async () => {
+        for (const rule of TABLE_RULES) {
+          const query = buildNewRowQuery(rule, await buildSelectList(executor, rule));
+          await executor.runStatement(`INSERT INTO main.${rule.table} ${query}`);
+        }
+        await copySessions(executor, onProgress);
+      });
+    } finally {
+      // A failure here does not change the outcome, and the next launch sets the mode again.
+      await executor.runScript('PRAGMA main.journal_mode = WAL').catch(() => undefined);
+    }
   });
 }
 

@@ -75,7 +75,7 @@ function parseSchemaVersion(header: Uint8Array): number {
   return version;
 }
 
-/** The schema is compared before any table is read, so a foreign view or trigger never runs. */
+/** The schema is compared before any table is read, so that a view cannot replace a table. */
 async function validateStructure(backup: Database, expectedSchema: string): Promise<void> {
   await backup.runScript(
     'PRAGMA trusted_schema = OFF; PRAGMA cell_size_check = ON; PRAGMA foreign_keys = ON;',
@@ -119,12 +119,22 @@ async function readBackupInfo(backup: Database): Promise<PreparedBackup> {
   };
 }
 
+/**
+ * Lists each schema object and the columns of each table. It leaves out the SQL text, which depends
+ * on comments, spacing and the SQLite version, and the tables that database tools add.
+ */
 async function describeSchema(database: Database): Promise<string> {
-  return JSON.stringify(
-    await database.getRows(
-      'SELECT type, name, tbl_name, sql FROM sqlite_schema ORDER BY type, name',
-    ),
+  const rows = await database.getRows(
+    `SELECT object.type AS object_type, object.name AS object_name, table_list.strict,
+       column_info.name, column_info.type, column_info."notnull", column_info.pk, column_info.hidden
+     FROM sqlite_schema AS object
+     LEFT JOIN pragma_table_list AS table_list
+       ON table_list.name = object.name AND table_list.type = 'table'
+     LEFT JOIN pragma_table_xinfo(table_list.name) AS column_info
+     WHERE object.name NOT GLOB 'sqlite_stat*' AND object.name <> 'android_metadata'
+     ORDER BY object.type, object.name, column_info.cid`,
   );
+  return JSON.stringify(rows);
 }
 
 function runAndClose<T>(

@@ -1,3 +1,4 @@
+import { OVERLAP_TOLERANCE_MS } from '../../domain/activity/overlap';
 import type { RestoredItem } from '../../domain/backup';
 import { RESISTANCE_FORMATS } from '../../domain/device';
 import { MACHINE_KINDS } from '../../domain/machine';
@@ -29,7 +30,8 @@ export const SESSION_RULE: TableRule = {
   newRowCondition: `state = 'ended' AND id NOT IN (SELECT id FROM main.session) AND NOT EXISTS (
     SELECT 1 FROM main.session AS stored
     WHERE stored.started_at_ms > incoming.started_at_ms - ${MAX_SESSION_SPAN_MS}
-      AND stored.started_at_ms < incoming.ended_at_ms AND stored.ended_at_ms > incoming.started_at_ms)`,
+      AND stored.started_at_ms < incoming.ended_at_ms - ${OVERLAP_TOLERANCE_MS}
+      AND stored.ended_at_ms > incoming.started_at_ms + ${OVERLAP_TOLERANCE_MS})`,
   validRowCondition: `machine_kind IN (${listSqlValues(MACHINE_KINDS)}) AND ${HAS_VALID_DATE}
     AND source IN ('recorded', 'imported') AND json_valid(modes_used) AND modes_used LIKE '[%'
     AND datetime(started_at_ms / 1000, 'unixepoch') IS NOT NULL

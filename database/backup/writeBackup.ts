@@ -2,7 +2,7 @@ import type { Preferences } from '../../domain/preferences';
 import type { Database } from '../Database';
 import { runWithAttachedBackup } from './runWithAttachedBackup';
 
-/** The one table that a backup has beyond the app's. A restore compares this text, so it is fixed. */
+/** The one table that a backup has beyond the app's. Its columns are the same in every version. */
 export const BACKUP_INFO_TABLE =
   'backup_info (created_at_ms INTEGER NOT NULL, preferences TEXT NOT NULL) STRICT';
 

@@ -24,6 +24,23 @@ beforeEach(async () => {
 const restoreSource = async () => target.restoreBackup(await source.createBackup());
 const listTargetRows = async () => Object.values(await dumpTables(target.database)).flat();
 
+async function createEditedBackup(sql: string) {
+  const backup = await source.createBackup();
+  const connection = openSqliteConnection(backup.filePath);
+  await connection.execAsync(sql);
+  await connection.closeAsync();
+  return backup;
+}
+
+/** Backs up a database that `migrations` created and that contains `RUN`. */
+async function createBackupFromMigrations(migrations: string[]) {
+  const database = await initializeDatabase(openSqliteConnection(), migrations);
+  await storeSession(database, RUN.session, RUN.samples);
+  const filePath = path.join(createTemporaryDirectory(), 'backup');
+  await writeBackup(database, filePath, { createdAtMs: 0, preferenceOverrides: {} });
+  return { name: 'backup', filePath };
+}
+
 describe('restore into an empty install', () => {
   // A new table needs a rule in tableRules.ts and a row in seedDatabase, or an exclusion.
   it('covers every table', async () => {
@@ -60,17 +77,31 @@ describe('restore into an empty install', () => {
   it.each(MIGRATIONS.map((_, index) => index + 1))(
     'restores a backup of version %i',
     async (version) => {
-      const database = await initializeDatabase(
-        openSqliteConnection(),
-        MIGRATIONS.slice(0, version),
-      );
-      await storeSession(database, RUN.session, RUN.samples);
-      const filePath = path.join(createTemporaryDirectory(), 'backup');
-      await writeBackup(database, filePath, { createdAtMs: 0, preferenceOverrides: {} });
-      await target.restoreBackup({ name: 'backup', filePath });
+      await target.restoreBackup(await createBackupFromMigrations(MIGRATIONS.slice(0, version)));
       expect((await dumpTables(target.database)).sample).toHaveLength(60);
     },
   );
+
+  it('restores a backup whose schema text has other comments and spacing', async () => {
+    const migrations = MIGRATIONS.map((sql) => sql.replace(/--.*/g, '').replace(/\s+/g, ' '));
+    const state = await target.restoreBackup(await createBackupFromMigrations(migrations));
+    expect(state).toMatchObject({ phase: 'finished' });
+  });
+
+  it.each(['ANALYZE', 'CREATE TABLE android_metadata (locale TEXT)'])(
+    'restores a backup after a database tool ran "%s"',
+    async (sql) => {
+      const state = await target.restoreBackup(await createEditedBackup(sql));
+      expect(state).toMatchObject({ phase: 'finished' });
+    },
+  );
+
+  it('returns the database to WAL mode', async () => {
+    const directory = createTemporaryDirectory();
+    target = await createTransferHarness(directory, { databasePath: path.join(directory, 'db') });
+    await restoreSource();
+    expect(await target.database.getRows('PRAGMA journal_mode')).toEqual([{ journal_mode: 'wal' }]);
+  });
 
   it('queues synced rows for the Health Connect of this phone', async () => {
     await source.database.runScript(
@@ -112,6 +143,15 @@ describe('conflicts', () => {
       { id: 'local' },
       { id: 'run' },
     ]);
+  });
+
+  it('adds a session that overlaps a local one by only a second', async () => {
+    await storeSession(
+      target.database,
+      buildSession({ id: 'local', startedAtMs: RIDE.session.startedAtMs + 299_000 }),
+    );
+    await restoreSource();
+    expect((await dumpTables(target.database)).session).toHaveLength(3);
   });
 
   it('does not restore the calibration of a device that was forgotten on this phone', async () => {
@@ -187,17 +227,14 @@ describe('validation', () => {
     ['PRAGMA user_version = 1', 'damaged'],
     ['CREATE TRIGGER wipe AFTER UPDATE ON session BEGIN DELETE FROM sample; END', 'damaged'],
     ['DROP TABLE device; CREATE VIEW device AS SELECT 1 AS id', 'damaged'],
+    ['CREATE VIEW broken AS SELECT id FROM missing', 'damaged'],
     ['ALTER TABLE session ADD COLUMN extra TEXT', 'damaged'],
     [`UPDATE session SET machine_kind = 'sled'`, 'damaged'],
     [`UPDATE session SET modes_used = '['`, 'damaged'],
     [`UPDATE weight_entry SET local_date = 'yesterday'`, 'damaged'],
     [`UPDATE backup_info SET preferences = '{"speedLimitKmh":99}'`, 'damaged'],
   ])('rejects a backup after "%s" as %s', async (sql, reason) => {
-    const backup = await source.createBackup();
-    const connection = openSqliteConnection(backup.filePath);
-    await connection.execAsync(sql);
-    await connection.closeAsync();
-    await expectRejection(backup, reason);
+    await expectRejection(await createEditedBackup(sql), reason);
   });
 
   it.each<[string, string, (bytes: Uint8Array) => Uint8Array]>([

@@ -22,6 +22,7 @@ const EXCLUDED_TABLES = {
   best_effort: 'calculated from the restored samples',
   split: 'calculated from the restored samples',
   pending_best_effort: 'filled by a trigger on session',
+  health_day: "the day boundaries of the other phone's Health Connect reads",
   health_import: "the read position in the other phone's Health Connect",
   health_writable_type: "the other phone's permissions",
 };
