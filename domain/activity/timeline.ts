@@ -4,11 +4,13 @@ import { listActiveSeconds } from './activeSeconds';
 import type { Activity, ActivityPoint, Timeline, TimelinePoint } from './types';
 
 const MAX_DURATION_MS = FILE_LIMITS.activityDurationH * 3_600_000;
+/** With one point a minute, the points can end this long before the timer. */
+const MAX_POINT_INTERVAL_MS = 60_000;
 
 /** Throws `FileRejectedError` when `activity` has no time, no length or an excessive length. */
 export function buildTimeline(activity: Activity): Timeline {
   const sortedPoints = sortPoints(activity.points);
-  const originMs = chooseOriginMs(activity.startedAtMs, sortedPoints);
+  const originMs = chooseOriginMs(activity, sortedPoints);
   if (originMs === undefined)
     throw new FileRejectedError('noActivity', 'activity has no timestamp');
   validateActivityDuration(activity.durationS ?? 0);
@@ -37,26 +39,31 @@ export function buildTimeline(activity: Activity): Timeline {
 /** Leaves out the points that a device wrote before its clock was set. */
 function sortPoints(points: readonly ActivityPoint[]): ActivityPoint[] {
   const sortedPoints = [...points].sort((first, second) => first.timeMs - second.timeMs);
-  const medianTimeMs = getMedianTimeMs(sortedPoints) ?? 0;
+  const medianTimeMs = getMedianTimeMs(sortedPoints);
   return sortedPoints.filter(({ timeMs }) => Math.abs(timeMs - medianTimeMs) <= MAX_DURATION_MS);
 }
 
 /** The stated start, unless the points contradict it. */
 function chooseOriginMs(
-  startedAtMs: number | undefined,
+  { startedAtMs, durationS = 0 }: Activity,
   sortedPoints: readonly ActivityPoint[],
 ): number | undefined {
-  const medianTimeMs = getMedianTimeMs(sortedPoints);
-  if (medianTimeMs === undefined) return startedAtMs;
-  const isStartPlausible =
-    startedAtMs !== undefined &&
-    startedAtMs <= medianTimeMs &&
-    medianTimeMs - startedAtMs <= MAX_DURATION_MS;
-  return isStartPlausible ? startedAtMs : sortedPoints[0]?.timeMs;
+  const firstTimeMs = sortedPoints[0]?.timeMs;
+  const lastTimeMs = sortedPoints.at(-1)?.timeMs;
+  if (firstTimeMs === undefined || lastTimeMs === undefined) return startedAtMs;
+  if (startedAtMs === undefined) return firstTimeMs;
+
+  const medianOffsetMs = getMedianTimeMs(sortedPoints) - startedAtMs;
+  const isStartNearPoints = medianOffsetMs >= 0 && medianOffsetMs <= MAX_DURATION_MS;
+  // A fenix 2 states a start in the middle of a multisport file's first session.
+  const isStartLate =
+    startedAtMs - firstTimeMs > MAX_POINT_INTERVAL_MS &&
+    startedAtMs + durationS * 1000 - lastTimeMs > MAX_POINT_INTERVAL_MS;
+  return isStartNearPoints && !isStartLate ? startedAtMs : firstTimeMs;
 }
 
-function getMedianTimeMs(sortedPoints: readonly ActivityPoint[]): number | undefined {
-  return sortedPoints[Math.floor(sortedPoints.length / 2)]?.timeMs;
+function getMedianTimeMs(sortedPoints: readonly ActivityPoint[]): number {
+  return sortedPoints[Math.floor(sortedPoints.length / 2)]?.timeMs ?? 0;
 }
 
 /** Some apps write one point per sensor with the same time. The last value of a field wins. */

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { insertSamples } from '../../database/sampleRepository';
 import { findOverlappingSession, upsertSession } from '../../database/sessionRepository';
+import { getExclusiveInterval } from '../../domain/activity/overlap';
 import { buildTimeline } from '../../domain/activity/timeline';
 import type { Activity, Timeline } from '../../domain/activity/types';
 import { validateActivity } from '../../domain/activity/validateActivity';
@@ -16,8 +17,6 @@ import { assertNoLiveSession, type TransferContext } from './TransferContext';
 
 /** Parsing takes about this share of a file's time. The rest is resampling and storing. */
 const PARSE_FRACTION = 0.7;
-/** Durations are rounded, so consecutive workouts can overlap by up to a second. */
-const OVERLAP_TOLERANCE_MS = 1000;
 
 type ImportOutcome =
   | { status: 'imported'; session: Session }
@@ -79,11 +78,11 @@ export class ActivityImporter {
     this.lastAnswer = undefined;
     const results: ImportResult[] = [];
     for (const [fileIndex, file] of files.entries()) {
-      try {
-        results.push(...(await this.importFile(file, fileIndex, files.length)));
-      } catch (error) {
-        results.push({ fileName: file.name, ...convertErrorToOutcome(error) });
-      }
+      const fileResults = await this.importFile(file, fileIndex, files.length).catch(
+        (error: unknown) =>
+          this.isCancelled ? [] : [{ fileName: file.name, ...convertErrorToOutcome(error) }],
+      );
+      results.push(...fileResults);
       await file.deleteCopy();
     }
     this.store.setState({ phase: 'finished', results, isCancelled: this.isCancelled }, true);
@@ -93,7 +92,7 @@ export class ActivityImporter {
     this.resolveQuestion?.(answer);
   }
 
-  /** Stops a running import before its next activity, or dismisses the results. */
+  /** Stops a running import before it stores its next activity, or dismisses the results. */
   closeImport(): void {
     this.isCancelled = true;
     this.answerQuestion({ appliesToRemaining: false });
@@ -114,9 +113,11 @@ export class ActivityImporter {
     const reportProgress = createProgressReporter(this.options.clock, publishProgress);
     publishProgress(0);
 
-    const activities = this.isCancelled
-      ? []
-      : await readActivityFile(file, (fraction) => reportProgress(fraction * PARSE_FRACTION));
+    this.assertNotCancelled();
+    const activities = await readActivityFile(file, (fraction) => {
+      this.assertNotCancelled();
+      return reportProgress(fraction * PARSE_FRACTION);
+    });
     const results: ImportResult[] = [];
     for (const [index, activity] of activities.entries()) {
       await reportProgress(PARSE_FRACTION + ((1 - PARSE_FRACTION) * index) / activities.length);
@@ -134,13 +135,8 @@ export class ActivityImporter {
     const { clock, createId, database, getProfile, sessionChanges } = this.options;
     const timeline = buildTimeline(activity);
     validateActivity(activity, timeline, clock.getTimeMs());
-    const { startedAtMs, endedAtMs } = timeline;
-    const toleranceMs = Math.min(OVERLAP_TOLERANCE_MS, (endedAtMs - startedAtMs) / 2);
-    const storedSession = await findOverlappingSession(
-      database,
-      startedAtMs + toleranceMs,
-      endedAtMs - toleranceMs,
-    );
+    const { startTimeMs, endTimeMs } = getExclusiveInterval(timeline);
+    const storedSession = await findOverlappingSession(database, startTimeMs, endTimeMs);
     if (storedSession) return { status: 'overlapping', storedSession };
     const machineKind = activity.machineKind ?? (await this.askMachineKind(timeline, origin));
     if (machineKind === undefined) return { status: 'skipped' };
@@ -172,6 +168,10 @@ export class ActivityImporter {
       this.store.setState({ question: undefined });
     }
     return this.lastAnswer.machineKind;
+  }
+
+  private assertNotCancelled(): void {
+    if (this.isCancelled) throw new Error('import was cancelled');
   }
 }
 

@@ -165,6 +165,15 @@ describe('ActivityImporter', () => {
     ]);
   });
 
+  it('reports no failure for the file that it was reading when closed', async () => {
+    harness.fileExchange.selectedFiles = [{ name: 'cut.tcx', content: buildTcx().slice(0, -30) }];
+    const importing = harness.activityImporter.importFiles();
+    await new Promise((resolve) => harness.activityImporter.store.subscribe(resolve));
+    harness.activityImporter.closeImport();
+    await importing;
+    expect(harness.activityImporter.store.getState()).toMatchObject({ results: [] });
+  });
+
   it('imports nothing more after it is closed', async () => {
     harness.fileExchange.selectedFiles = [UNKNOWN_KIND_FILE, RIDE_FILE];
     const importing = harness.activityImporter.importFiles();

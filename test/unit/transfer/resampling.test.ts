@@ -94,6 +94,16 @@ describe('active seconds', () => {
     );
   });
 
+  it('starts at the first point when the stated start leaves no room for the timer time', () => {
+    const activity = { durationS: 300, points: buildPoints(-100, 200) };
+    expect(listOffsetsS(activity)).toEqual(listRange(-99, 200));
+  });
+
+  it('ignores the points that precede a start consistent with the timer time', () => {
+    const activity = { durationS: 200, points: buildPoints(-100, 200) };
+    expect(listOffsetsS(activity)).toEqual(listRange(1, 200));
+  });
+
   it.each([
     ['tooLong', { durationS: 86_401 }],
     ['noActivity', { durationS: 0.2 }],
