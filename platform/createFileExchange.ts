@@ -41,7 +41,9 @@ export function createFileExchange(libraries: FileLibraries): FileExchange {
       sizeBytes: file.size,
       readBytes: () => file.bytes(),
       readHeader: (byteCount) => Promise.resolve().then(() => readFirstBytes(file, byteCount)),
-      openDatabase: () => SQLite.openDatabaseAsync(file.name, {}, pickedDirectory.uri),
+      // expo-sqlite parses the joined path as a URI. The copy keeps an extension like "sqlite (1)".
+      openDatabase: () =>
+        SQLite.openDatabaseAsync(encodeURIComponent(file.name), {}, pickedDirectory.uri),
       deleteCopy: () => Promise.resolve().then(() => deleteFromCache(file)),
     };
   }

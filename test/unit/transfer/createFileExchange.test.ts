@@ -67,13 +67,13 @@ const CSV_FILE = { name: 'ride.csv', mimeType: 'text/csv', content: 'time' };
 function createLibraries() {
   const cachePath = fs.mkdtempSync(path.join(createTemporaryDirectory(), 'app cache'));
   const getDocumentAsync = jest.fn(async (): Promise<{ assets: object[] | null }> => {
-    const filePath = path.join(cachePath, 'random-id.fit');
+    const filePath = path.join(cachePath, 'random-id.fit #2');
     fs.writeFileSync(filePath, new Uint8Array([1, 2, 3]));
     return { assets: [{ name: 'Ride.fit', uri: pathToFileURL(filePath).href }] };
   });
   const shareAsync = jest.fn<Promise<void>, [string, object]>();
   const openDatabaseAsync = jest.fn(async (name: string, _: object, directoryUri: string) =>
-    fs.existsSync(path.join(fileURLToPath(directoryUri), name)),
+    fs.existsSync(fileURLToPath(`${directoryUri}/${name}`)),
   );
   const libraries = {
     DocumentPicker: { getDocumentAsync },
