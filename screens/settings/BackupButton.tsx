@@ -7,12 +7,17 @@ import { Button } from '../../components/Button';
 import { useAccountServices } from '../../context/AccountServicesContext';
 import { useHasLiveSession } from '../../hooks/useLiveSession';
 
+export const BACKUP_MUTATION_KEY = ['backup'];
+
 export function BackupButton(): ReactElement {
   const { t } = useTranslation();
   const { backupExporter } = useAccountServices();
   const hasLiveSession = useHasLiveSession();
   // A failure stays in view: a toast would be hidden behind the Delete account sheet.
-  const backup = useMutation({ mutationFn: () => backupExporter.shareBackup() });
+  const backup = useMutation({
+    mutationKey: BACKUP_MUTATION_KEY,
+    mutationFn: () => backupExporter.shareBackup(),
+  });
 
   return (
     <>

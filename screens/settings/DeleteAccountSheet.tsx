@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,13 +8,15 @@ import { Sheet } from '../../components/Sheet';
 import { useAccountServices } from '../../context/AccountServicesContext';
 import { useServices } from '../../context/ServicesContext';
 import { RequestErrorBanner } from '../account/RequestErrorBanner';
-import { BackupButton } from './BackupButton';
+import { BACKUP_MUTATION_KEY, BackupButton } from './BackupButton';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { accountManager } = useServices();
   const accountServices = useAccountServices();
   const deletion = useMutation({ mutationFn: () => accountManager.deleteAccount(accountServices) });
+  // Deletion closes the database, which would fail a backup in progress.
+  const isBackingUp = useIsMutating({ mutationKey: BACKUP_MUTATION_KEY }) > 0;
   return (
     <Sheet title={t('account.deleteTitle')} onClose={onClose}>
       <AppText>{t('account.deleteMessage')}</AppText>
@@ -24,6 +26,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
         variant="danger"
         label={t('account.deleteConfirm')}
         isLoading={deletion.isPending}
+        isDisabled={isBackingUp}
         onPress={deletion.mutate}
       />
     </Sheet>

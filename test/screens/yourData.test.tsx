@@ -117,6 +117,15 @@ test('a failed backup shows an error', async () => {
   expect(screen.getByText('No backup was made')).toBeOnTheScreen();
 });
 
+test('account deletion is disabled while a backup is in progress', async () => {
+  const { phone } = await renderApp();
+  jest.spyOn(phone.fileExchange, 'shareDatabase').mockReturnValue(new Promise(() => undefined));
+  await pressButton('Settings');
+  await pressButton('Back up my data');
+  await pressButton('Delete account');
+  expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
+});
+
 test('a session disables the actions and says why', async () => {
   const app = await renderApp();
   await pressButton('Settings');
