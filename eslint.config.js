@@ -90,20 +90,6 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
-      // fast-xml-parser deprecates these in favour of separate packages.
-      '@typescript-eslint/no-deprecated': [
-        'error',
-        {
-          allow: [
-            'htmlEntities',
-            {
-              from: 'package',
-              package: 'fast-xml-parser',
-              name: ['XMLValidator', 'XMLBuilder'],
-            },
-          ],
-        },
-      ],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
