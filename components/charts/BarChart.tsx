@@ -5,8 +5,8 @@ import { G, Rect } from 'react-native-svg';
 import { OPACITY, RADIUS } from '../../context/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { clampNumber } from '../../utils/numbers';
-import { createValueAxis, type ChartAxis } from './axes';
-import { ChartFrame, getPlotInsets, type ChartScales } from './ChartFrame';
+import { createValueAxis, type ChartAxis, type ChartScales } from './axes';
+import { ChartFrame, getPlotInsets } from './ChartFrame';
 
 export interface Bar {
   /** Drawn in the text colour. */

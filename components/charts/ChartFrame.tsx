@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -7,13 +7,7 @@ import { SPACING } from '../../context/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { clampNumber } from '../../utils/numbers';
 import { AppText } from '../AppText';
-import type { ChartAxis } from './axes';
-
-/** Convert axis values to SVG coordinates. */
-export interface ChartScales {
-  scaleX: (value: number) => number;
-  scaleY: (value: number) => number;
-}
+import type { ChartAxis, ChartScales } from './axes';
 
 export interface ChartFrameProps {
   /** Read by screen readers in place of the drawing. */
@@ -27,13 +21,23 @@ export interface ChartFrameProps {
   children: (scales: ChartScales) => ReactNode;
 }
 
+interface ChartLayout extends ChartScales {
+  xAxis: ChartAxis;
+  yAxis: ChartAxis;
+  width: number;
+  height: number;
+}
+
 const WIDTH_BEFORE_LAYOUT = 280;
 const LABEL_HEIGHT = 16;
 const LABEL_CHARACTER_WIDTH = 7.5;
 /** Keeps a marker at the edge of the plot inside the SVG. */
 const PLOT_INSET = 8;
 
-/** The grid lines, axis labels and scales that every chart shares. */
+/**
+ * The grid lines, axis labels and scales that every chart shares. While `xAxis` and `yAxis` keep
+ * their identity, only `children` renders again.
+ */
 export function ChartFrame({
   summary,
   xAxis,
@@ -42,15 +46,13 @@ export function ChartFrame({
   minYLabelLength = 0,
   children,
 }: ChartFrameProps): ReactElement {
-  const { colors } = useTheme();
   const [width, setWidth] = useState(WIDTH_BEFORE_LAYOUT);
-
-  const insets = getPlotInsets(yAxis, minYLabelLength);
-  const left = insets.left;
-  const right = width - insets.right;
-  const scaleX = scaleLinear(xAxis.domain, [left, right]);
-  const scaleY = scaleLinear(yAxis.domain, [height - LABEL_HEIGHT - PLOT_INSET, PLOT_INSET]);
-  const gridPath = yAxis.ticks.map(({ value }) => `M${left} ${scaleY(value)}H${right}`).join('');
+  const layout = useMemo((): ChartLayout => {
+    const insets = getPlotInsets(yAxis, minYLabelLength);
+    const scaleX = scaleLinear(xAxis.domain, [insets.left, width - insets.right]);
+    const scaleY = scaleLinear(yAxis.domain, [height - LABEL_HEIGHT - PLOT_INSET, PLOT_INSET]);
+    return { xAxis, yAxis, width, height, scaleX, scaleY };
+  }, [xAxis, yAxis, width, height, minYLabelLength]);
 
   return (
     <View
@@ -61,25 +63,10 @@ export function ChartFrame({
       style={{ height }}
     >
       <Svg width="100%" height={height}>
-        <Path d={gridPath} stroke={colors.track} strokeWidth={1} />
-        {children({ scaleX, scaleY })}
+        <GridLines {...layout} />
+        {children(layout)}
       </Svg>
-      {yAxis.ticks.map(({ value, label }) => (
-        <TickLabel key={value} label={label} left={0} top={scaleY(value) - LABEL_HEIGHT / 2} />
-      ))}
-      {xAxis.ticks.map(({ value, label }) => {
-        const minWidth = estimateLabelWidth(label.length);
-        const labelLeft = clampNumber(scaleX(value) - minWidth / 2, 0, width - minWidth);
-        return (
-          <TickLabel
-            key={value}
-            label={label}
-            left={labelLeft}
-            top={height - LABEL_HEIGHT}
-            minWidth={minWidth}
-          />
-        );
-      })}
+      <AxisLabels {...layout} />
     </View>
   );
 }
@@ -93,6 +80,31 @@ export function getPlotInsets(
   return { left: estimateLabelWidth(labelLength), right: PLOT_INSET };
 }
 
+const GridLines = memo(function GridLines(layout: ChartLayout): ReactElement {
+  const { colors } = useTheme();
+  const { xAxis, yAxis, scaleX, scaleY } = layout;
+  const [minX, maxX] = xAxis.domain;
+  const lines = yAxis.ticks.map(({ value }) => `M${scaleX(minX)} ${scaleY(value)}H${scaleX(maxX)}`);
+  return <Path d={lines.join('')} stroke={colors.track} strokeWidth={1} />;
+});
+
+const AxisLabels = memo(function AxisLabels(layout: ChartLayout): ReactElement {
+  const { xAxis, yAxis, width, height, scaleX, scaleY } = layout;
+  return (
+    <>
+      {yAxis.ticks.map(({ value, label }) => (
+        <TickLabel key={value} label={label} left={0} top={scaleY(value) - LABEL_HEIGHT / 2} />
+      ))}
+      {xAxis.ticks.map(({ value, label }) => {
+        const minWidth = estimateLabelWidth(label.length);
+        const left = clampNumber(scaleX(value) - minWidth / 2, 0, width - minWidth);
+        const top = height - LABEL_HEIGHT;
+        return <TickLabel key={value} label={label} left={left} top={top} minWidth={minWidth} />;
+      })}
+    </>
+  );
+});
+
 interface TickLabelProps {
   label: string;
   left: number;
@@ -100,7 +112,6 @@ interface TickLabelProps {
   minWidth?: number;
 }
 
-/** Memoised, because a live chart renders each second while its labels rarely change. */
 const TickLabel = memo(function TickLabel({ label, ...position }: TickLabelProps): ReactElement {
   return (
     <AppText

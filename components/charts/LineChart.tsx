@@ -1,15 +1,10 @@
-import { area } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '../../context/ThemeContext';
-import { ChartFrame, type ChartFrameProps, type ChartScales } from './ChartFrame';
-
-/** A point without `y` is a gap, at which the line breaks. */
-export interface ChartPoint {
-  x: number;
-  y?: number;
-}
+import type { ChartScales } from './axes';
+import { ChartFrame, type ChartFrameProps } from './ChartFrame';
+import { type ChartPoint, createLinePaths } from './linePaths';
 
 export interface LineChartProps extends Omit<ChartFrameProps, 'children'> {
   /** In ascending order of `x`. */
@@ -30,17 +25,13 @@ export function LineChart({
   const [minY] = frameProps.yAxis.domain;
   const markedPoint = isLastPointMarked ? points.at(-1) : undefined;
 
-  function renderPlot({ scaleX, scaleY }: ChartScales): ReactElement {
-    const createAreaPath = area<ChartPoint>()
-      .defined(({ y }) => y !== undefined)
-      .x(({ x }) => scaleX(x))
-      .y0(scaleY(minY))
-      .y1(({ y = minY }) => scaleY(y));
-    const createLinePath = createAreaPath.lineY1();
+  function renderPlot(scales: ChartScales): ReactElement {
+    const { scaleX, scaleY } = scales;
+    const { linePath, areaPath } = createLinePaths(points, scales, minY);
 
     return (
       <>
-        <Path d={createAreaPath(points) ?? ''} fill={colors.text} fillOpacity={0.07} />
+        <Path d={areaPath} fill={colors.text} fillOpacity={0.07} />
         {referenceValue !== undefined && (
           <Path
             d={`M${scaleX(minX)} ${scaleY(referenceValue)}H${scaleX(maxX)}`}
@@ -49,10 +40,9 @@ export function LineChart({
             strokeDasharray="4 4"
           />
         )}
-        {/* The round cap draws a single point between two gaps as a dot. */}
         <Path
           testID="chart-line"
-          d={createLinePath(points) ?? ''}
+          d={linePath}
           fill="none"
           stroke={colors.text}
           strokeWidth={2}

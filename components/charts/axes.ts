@@ -7,6 +7,12 @@ export interface ChartAxis {
   ticks: readonly { value: number; label: string }[];
 }
 
+/** Convert axis values to SVG coordinates. */
+export interface ChartScales {
+  scaleX: (value: number) => number;
+  scaleY: (value: number) => number;
+}
+
 interface ValueAxisOptions {
   includesZero?: boolean;
   /** The smallest extent of the domain, so that noise in a steady value does not fill the chart. */

@@ -1,12 +1,11 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useMemo } from 'react';
 
-import { createValueAxis } from '../../components/charts/axes';
+import { type ChartAxis, createValueAxis } from '../../components/charts/axes';
 import { LineChart, type LineChartProps } from '../../components/charts/LineChart';
 import type { MachineKind } from '../../domain/machine';
 import type { InstantMetric } from '../../domain/session/types';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatDuration } from '../../utils/Formatter';
+import { formatDuration, type Formatter } from '../../utils/Formatter';
 import { KM_PER_MILE } from '../../utils/units';
 import { describeMetric, type DisplayMetric } from './metricDisplay';
 
@@ -47,52 +46,69 @@ export function MetricChart({
   referenceValue,
   ...chartProps
 }: MetricChartProps): ReactElement {
-  const { t } = useTranslation();
   const formatter = useFormatter();
   const chartMetric = getChartMetric(metric, machineKind);
-  const isPace = chartMetric === 'pace';
+  const convertToAxisValue = createAxisConverter(formatter, chartMetric);
+  const axisPoints = points.map(({ x, y }) => ({ x, y: convertToAxisValue(y) }));
+  const axisReferenceValue = convertToAxisValue(referenceValue);
+  const values = points.map(({ y }) => y).filter((y) => isPlottable(chartMetric, y));
+  const minValue = values.length > 0 ? Math.min(...values) : undefined;
+  const maxValue = values.length > 0 ? Math.max(...values) : undefined;
 
-  /** A standstill has no pace. */
-  function isPlottable(value: number | undefined): value is number {
-    return value !== undefined && !(isPace && value === 0);
-  }
-
-  function convertToAxisValue(value: number): number {
-    // Pace is negated, so that faster is higher.
-    if (isPace) return -Math.min(1800 / value, MAX_PLOTTED_PACE_S_PER_500M);
-    const isMph = metric === 'speedKmh' && formatter.options.units === 'imperial';
-    return isMph ? value / KM_PER_MILE : value;
-  }
-
-  function describeValues(values: readonly number[]): string {
-    const { label } = describeMetric(formatter, machineKind, chartMetric, undefined);
-    if (values.length === 0) return t('metricChart.emptySummary', { metric: label });
-    return t('metricChart.summary', {
-      metric: label,
-      duration: formatDuration(durationS),
-      min: describeMetric(formatter, machineKind, chartMetric, Math.min(...values)).text,
-      max: describeMetric(formatter, machineKind, chartMetric, Math.max(...values)).text,
-    });
-  }
-
-  const values = points.map(({ y }) => y).filter(isPlottable);
-  const yAxis = createValueAxis(
-    [...values, referenceValue].filter(isPlottable).map(convertToAxisValue),
-    (value) => (isPace ? formatDuration(-value) : formatter.formatNumber(value)),
-    { minSpan: MIN_AXIS_SPANS[chartMetric], tickCount },
+  // A live chart renders each second, while its extremes rarely change.
+  const yAxis = useMemo(
+    () => createMetricAxis(formatter, chartMetric, [minValue, maxValue, referenceValue], tickCount),
+    [formatter, chartMetric, minValue, maxValue, referenceValue, tickCount],
   );
+  const summary = useMemo(() => {
+    const min = describeMetric(formatter, machineKind, chartMetric, minValue);
+    const max = describeMetric(formatter, machineKind, chartMetric, maxValue);
+    const { t } = formatter.options;
+    if (minValue === undefined) return t('metricChart.emptySummary', { metric: min.label });
+    const duration = formatDuration(durationS);
+    return t('metricChart.summary', { metric: min.label, duration, min: min.text, max: max.text });
+  }, [formatter, machineKind, chartMetric, durationS, minValue, maxValue]);
 
   return (
     <LineChart
       {...chartProps}
-      summary={describeValues(values)}
+      summary={summary}
       yAxis={yAxis}
       minYLabelLength={machineKind === 'rower' ? 4 : 3}
-      points={points.map(({ x, y }) => ({
-        x,
-        y: isPlottable(y) ? convertToAxisValue(y) : undefined,
-      }))}
-      referenceValue={isPlottable(referenceValue) ? convertToAxisValue(referenceValue) : undefined}
+      points={axisPoints}
+      referenceValue={axisReferenceValue}
     />
+  );
+}
+
+/** A standstill has no pace. */
+function isPlottable(metric: DisplayMetric, value: number | undefined): value is number {
+  return value !== undefined && !(metric === 'pace' && value === 0);
+}
+
+function createAxisConverter(
+  formatter: Formatter,
+  metric: DisplayMetric,
+): (value: number | undefined) => number | undefined {
+  const isMph = metric === 'speedKmh' && formatter.options.units === 'imperial';
+  return (value) => {
+    if (!isPlottable(metric, value)) return undefined;
+    // Pace is negated, so that faster is higher.
+    if (metric === 'pace') return -Math.min(1800 / value, MAX_PLOTTED_PACE_S_PER_500M);
+    return isMph ? value / KM_PER_MILE : value;
+  };
+}
+
+function createMetricAxis(
+  formatter: Formatter,
+  metric: DisplayMetric,
+  values: readonly (number | undefined)[],
+  tickCount?: number,
+): ChartAxis {
+  const convertToAxisValue = createAxisConverter(formatter, metric);
+  return createValueAxis(
+    values.flatMap((value) => convertToAxisValue(value) ?? []),
+    (value) => (metric === 'pace' ? formatDuration(-value) : formatter.formatNumber(value)),
+    { minSpan: MIN_AXIS_SPANS[metric], tickCount },
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import type { ChartAxis } from '../../../components/charts/axes';
 import { EmptyState } from '../../../components/EmptyState';
 import { SPACING } from '../../../context/theme';
+import type { MachineKind } from '../../../domain/machine';
 import type { InstantMetric } from '../../../domain/session/types';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLiveSession } from '../../../hooks/useLiveSession';
@@ -24,7 +25,7 @@ export function DiagramView(): ReactElement | null {
   if (!live) return null;
 
   const metrics = DIAGRAM_METRICS.filter((metric) => live.reportedMetrics.includes(metric));
-  if (metrics.length === 0)
+  if (metrics.length === 0) {
     return (
       <EmptyState
         icon="pulse"
@@ -32,6 +33,7 @@ export function DiagramView(): ReactElement | null {
         message={t('live.diagram.emptyMessage')}
       />
     );
+  }
   return (
     <View style={styles.list}>
       {metrics.map((metric) => (
@@ -44,26 +46,13 @@ export function DiagramView(): ReactElement | null {
 function DiagramCard({ metric, live }: { metric: InstantMetric; live: LiveSession }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const {
-    recentSamples,
-    metrics,
-    session: { machineKind },
-  } = live;
-  const chartMetric = getChartMetric(metric, machineKind);
-  const { label, value, unit, text } = describeMetric(
-    formatter,
-    machineKind,
-    chartMetric,
-    metrics[metric],
+  const { recentSamples, metrics } = live;
+  const { machineKind } = live.session;
+  const { label } = useMemo(
+    () => describeMetric(formatter, machineKind, getChartMetric(metric, machineKind), undefined),
+    [formatter, machineKind, metric],
   );
-  const xAxis: ChartAxis = {
-    domain: [-WINDOW_S, 0],
-    ticks: [
-      { value: -WINDOW_S, label: `−${formatDuration(WINDOW_S)}` },
-      { value: -WINDOW_S / 2, label: `−${formatDuration(WINDOW_S / 2)}` },
-      { value: 0, label: t('live.diagram.now') },
-    ],
-  };
+  const xAxis = useMemo(() => createTimeAxis(t('live.diagram.now')), [t]);
 
   return (
     <Card style={styles.card}>
@@ -85,19 +74,54 @@ function DiagramCard({ metric, live }: { metric: InstantMetric; live: LiveSessio
           isLastPointMarked={metrics[metric] !== undefined}
         />
       </View>
-      <View accessible role="group" aria-label={`${label}: ${text}`} style={styles.value}>
-        <AppText variant="liveValue">{value}</AppText>
-        <AppText variant="label" tone="secondaryText" maxFontSizeMultiplier={1.15}>
-          {unit}
-        </AppText>
-        {metric === 'speedKmh' && machineKind === 'treadmill' && (
-          <AppText variant="label" maxFontSizeMultiplier={1.15} style={styles.pace}>
-            {formatter.formatPace(metrics.speedKmh, machineKind).text}
-          </AppText>
-        )}
-      </View>
+      <CurrentValue metric={metric} machineKind={machineKind} metricValue={metrics[metric]} />
     </Card>
   );
+}
+
+interface CurrentValueProps {
+  metric: InstantMetric;
+  machineKind: MachineKind;
+  metricValue?: number;
+}
+
+const CurrentValue = memo(function CurrentValue({
+  metric,
+  machineKind,
+  metricValue,
+}: CurrentValueProps): ReactElement {
+  const formatter = useFormatter();
+  const chartMetric = getChartMetric(metric, machineKind);
+  const { label, value, unit, text } = describeMetric(
+    formatter,
+    machineKind,
+    chartMetric,
+    metricValue,
+  );
+  return (
+    <View accessible role="group" aria-label={`${label}: ${text}`} style={styles.value}>
+      <AppText variant="liveValue">{value}</AppText>
+      <AppText variant="label" tone="secondaryText" maxFontSizeMultiplier={1.15}>
+        {unit}
+      </AppText>
+      {metric === 'speedKmh' && machineKind === 'treadmill' && (
+        <AppText variant="label" maxFontSizeMultiplier={1.15} style={styles.pace}>
+          {formatter.formatPace(metricValue, machineKind).text}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
+function createTimeAxis(nowLabel: string): ChartAxis {
+  return {
+    domain: [-WINDOW_S, 0],
+    ticks: [
+      { value: -WINDOW_S, label: `−${formatDuration(WINDOW_S)}` },
+      { value: -WINDOW_S / 2, label: `−${formatDuration(WINDOW_S / 2)}` },
+      { value: 0, label: nowLabel },
+    ],
+  };
 }
 
 const styles = StyleSheet.create({
