@@ -3,11 +3,13 @@ import type { SpeedUnit } from '../device';
 import type { ValueRange } from '../machine';
 import { getElapsedMs } from './elapsedTime';
 import { KMH_PER_SPEED_UNIT } from './settings';
-import type { SettingReport } from './settingState';
+import { NOISE_TOLERANCE, type SettingReport } from './settingState';
 import { floorToRange } from './valueRange';
 
 /** A belt can stop between two packets, so an older speed does not show that it still runs. */
 const MAX_SPEED_AGE_MS = 1500;
+/** A belt whose range begins near 0 still starts at about this speed. */
+const TYPICAL_START_SPEED_KMH = 1;
 
 /** `starting` and `stopping` last from a command or a console key until the data shows its effect. */
 export type BeltPhase = 'stationary' | 'starting' | 'running' | 'stopping';
@@ -19,6 +21,12 @@ export function getBeltPhaseAtSpeed(phase: BeltPhase, speedKmh: number): BeltPha
 
 export function isSpeedReportRecent(report: SettingReport, timeMs: number): boolean {
   return getElapsedMs(report.receivedAtMs, timeMs) <= MAX_SPEED_AGE_MS;
+}
+
+/** Above this speed, a command for `minSpeedKmh` slows even a belt that reads it as mph. */
+export function exceedsStartSpeed(speedKmh: number, minSpeedKmh: number): boolean {
+  const startSpeedKmh = Math.max(minSpeedKmh, TYPICAL_START_SPEED_KMH);
+  return speedKmh > startSpeedKmh * KMH_PER_SPEED_UNIT.mph + NOISE_TOLERANCE;
 }
 
 interface SpeedBounds {

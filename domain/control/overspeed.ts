@@ -17,6 +17,7 @@ export interface InclineWatch {
 
 export interface SpeedWatch {
   sentAtMs: number;
+  targetKmh: number;
   /** The higher of the commanded speed and the speed before the command. */
   baselineKmh: number;
   /** The commanded speeds that the machine has not reported as its target yet. */
@@ -47,6 +48,7 @@ export function createSpeedWatch(
     getElapsedMs(previousWatch.sentAtMs, sentAtMs) <= STATUS_WINDOW_MS;
   return {
     sentAtMs,
+    targetKmh,
     baselineKmh: Math.max(targetKmh, speedBeforeKmh, isRecent ? previousWatch.baselineKmh : 0),
     unreportedTargetsKmh: [...(isRecent ? previousWatch.unreportedTargetsKmh : []), targetKmh],
     isMisread: false,
@@ -60,10 +62,12 @@ export function applyReportedTarget(
   timeMs: number,
 ): SpeedWatch | undefined {
   const { unreportedTargetsKmh } = watch;
-  const targetIndex = unreportedTargetsKmh.findIndex(
-    (targetKmh) => Math.abs(targetKmh - reportedTargetKmh) <= TARGET_TOLERANCE_KMH,
-  );
-  if (targetIndex >= 0 && !watch.isMisread) {
+  const matchesReport = (targetKmh: number): boolean =>
+    Math.abs(targetKmh - reportedTargetKmh) <= TARGET_TOLERANCE_KMH;
+  const targetIndex = unreportedTargetsKmh.findIndex(matchesReport);
+  // A machine can repeat the status of the last command.
+  const isOwnTarget = targetIndex >= 0 || matchesReport(watch.targetKmh);
+  if (isOwnTarget && !watch.isMisread) {
     return { ...watch, unreportedTargetsKmh: unreportedTargetsKmh.slice(targetIndex + 1) };
   }
   const isMisread =

@@ -58,6 +58,10 @@ export function getSteadyDurationMs({ lastChange, receivedAtMs }: SettingReport)
   return getElapsedMs(lastChange.timeMs, receivedAtMs);
 }
 
+export function isSteady(report: SettingReport): boolean {
+  return getSteadyDurationMs(report) >= STEADY_DELAY_MS;
+}
+
 /** Decides from the data whether a command that got no answer took effect. */
 export function hasApproachedTarget(
   targetValue: number,

@@ -1,37 +1,34 @@
 import { hasControllableBelt } from '../../domain/control/availability';
-import {
-  getSteadyDurationMs,
-  NOISE_TOLERANCE,
-  type SettingReport,
-} from '../../domain/control/settingState';
+import { getElapsedMs } from '../../domain/control/elapsedTime';
 import type { CommandResult } from '../../domain/machine';
 import type { CancelTimer } from '../../utils/clock';
 import { Emitter } from '../../utils/Emitter';
 import { StartCountdown } from './StartCountdown';
+import type { StartSpeedCorrection } from './StartSpeedCorrection';
 import type { TargetQueue } from './TargetQueue';
 import type { ControlContext } from './types';
 
 /** A console can count down for seconds before it moves the belt, and never answer the command. */
-const START_TIMEOUT_MS = 10_000;
-/** A speed that is constant for this long ends the acceleration after a start. */
-const STEADY_DURATION_MS = 700;
+export const START_TIMEOUT_MS = 10_000;
+/** "Start belt" replaces "Stop belt" and Cancel on screen, so a repeated tap can land on it. */
+const REPEATED_TAP_INTERVAL_MS = 600;
 
-type BeltStarterOptions = ControlContext & { queue: TargetQueue };
+type BeltStarterOptions = ControlContext & { queue: TargetQueue; correction: StartSpeedCorrection };
 
 /** Runs "Start belt". Nothing else sends the start command to a treadmill. */
 export class BeltStarter {
   /** A start that ended without moving the belt. */
   readonly failures = new Emitter<'cancelled' | 'rejected'>();
   private readonly countdown: StartCountdown;
-  private stage: 'idle' | 'countdown' | 'commandSent' | 'accelerating' = 'idle';
+  private stage: 'idle' | 'countdown' | 'commandSent' = 'idle';
+  private lastStopTapAtMs = -Infinity;
   private cancelStartTimer?: CancelTimer;
 
   constructor(private readonly options: BeltStarterOptions) {
     const { monitor } = options;
     this.countdown = new StartCountdown(options);
-    monitor.beltSpeedReports.subscribe((report) => this.handleSpeed(report));
-    monitor.consoleChanges.subscribe(({ setting }) => {
-      if (setting === 'speedKmh') this.endStart();
+    monitor.beltSpeedReports.subscribe(({ value }) => {
+      if (value > 0) this.handleMovement();
     });
     monitor.interruptions.subscribe(() => {
       this.cancelCountdown();
@@ -43,9 +40,14 @@ export class BeltStarter {
     });
   }
 
-  /** Returns whether the countdown began. */
-  startCountdown(): boolean {
-    const { monitor, preferences, queue, store } = this.options;
+  /** Returns whether the countdown began. A calibration measures the uncorrected start speed. */
+  startCountdown(purpose: 'workout' | 'calibration'): boolean {
+    const { clock, correction, monitor, preferences, queue, store } = this.options;
+    if (getElapsedMs(this.lastStopTapAtMs, clock.getTimeMs()) < REPEATED_TAP_INTERVAL_MS) {
+      this.recordStopTap();
+      return false;
+    }
+
     const { machine, beltPhase } = monitor;
     const canStart = hasControllableBelt(machine) && machine?.status === 'connected';
     if (!canStart || beltPhase !== 'stationary' || this.stage !== 'idle') return false;
@@ -59,8 +61,12 @@ export class BeltStarter {
     queue.dropRequests();
     this.stage = 'countdown';
     this.countdown.startCountdown((isOnTime) => {
-      if (isOnTime) void this.sendStart();
-      else this.cancelCountdown();
+      if (!isOnTime) {
+        this.cancelCountdown();
+        return;
+      }
+      if (purpose === 'workout') correction.beginCorrection();
+      void this.sendStart();
     });
     return true;
   }
@@ -68,14 +74,19 @@ export class BeltStarter {
   cancelCountdown(): void {
     if (this.stage !== 'countdown') return;
     this.stage = 'idle';
+    this.recordStopTap();
     this.countdown.cancelCountdown();
     this.failures.emit('cancelled');
+  }
+
+  recordStopTap(): void {
+    this.lastStopTapAtMs = this.options.clock.getTimeMs();
   }
 
   private async sendStart(): Promise<void> {
     const { clock, monitor, sendCommand } = this.options;
     this.stage = 'commandSent';
-    this.cancelStartTimer = clock.setTimeout(() => this.failStart(), START_TIMEOUT_MS);
+    this.cancelStartTimer = clock.setTimeout(() => this.handleTimeout(), START_TIMEOUT_MS);
     monitor.recordStart();
     this.handleResult(await sendCommand({ type: 'start' }));
   }
@@ -86,27 +97,22 @@ export class BeltStarter {
     if (result === 'rejected') this.failStart();
   }
 
-  /** Some treadmills resume at their speed before a pause, which is corrected to the minimum. */
-  private handleSpeed(report: SettingReport): void {
-    const { monitor, recorder, queue } = this.options;
-    if (this.stage === 'commandSent' && report.value > 0) {
-      this.stage = 'accelerating';
-      this.cancelStartTimer?.();
-      recorder.resumeSession();
-    }
-    if (this.stage !== 'accelerating') return;
+  private handleMovement(): void {
+    if (this.stage !== 'commandSent') return;
+    this.endStart();
+    this.options.recorder.resumeSession();
+  }
 
-    const minSpeedKmh = monitor.getRange('speedKmh')?.min ?? Infinity;
-    if (getSteadyDurationMs(report) >= STEADY_DURATION_MS) {
-      this.endStart();
-    } else if (report.value > minSpeedKmh + NOISE_TOLERANCE && monitor.isBeltAccelerating) {
-      this.endStart();
-      queue.enqueueRequest({ setting: 'speedKmh', value: minSpeedKmh, source: 'beltStart' });
-    }
+  private handleTimeout(): void {
+    const hasSpeedData = this.options.monitor.settings.speedKmh.report !== undefined;
+    // Without data the belt can be moving, so "Stop belt" has to stay available.
+    if (hasSpeedData) this.failStart();
+    else this.endStart();
   }
 
   private failStart(): void {
     this.endStart();
+    this.options.correction.endCorrection();
     this.options.monitor.recordFailedStart();
     this.options.alerts.emit('commandRejected');
     this.failures.emit('rejected');

@@ -64,7 +64,7 @@ export class Calibration {
   /** For a tap on "Start belt" only. It begins with the same countdown as any other start. */
   startCalibration(): void {
     const { monitor, starter } = this.options;
-    if (monitor.machine && canCalibrate(monitor.machine) && starter.startCountdown()) {
+    if (monitor.machine && canCalibrate(monitor.machine) && starter.startCountdown('calibration')) {
       this.setStep({ name: 'start' });
     }
   }
@@ -104,8 +104,9 @@ export class Calibration {
     const { step } = this;
     const rawSpeed = getRawSpeed(report.value, this.dataSpeedUnit);
     if (step.name === 'start') void this.testSpeed(rawSpeed);
-    if (step.name === 'speed')
+    if (step.name === 'speed') {
       this.askQuestion({ ...step.measurement, speedAfterCommand: rawSpeed });
+    }
     if (step.name === 'incline') void this.evaluateIncline(step, report.value);
   }
 

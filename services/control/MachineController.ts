@@ -18,6 +18,7 @@ import { MachineMonitor } from './MachineMonitor';
 import { OverspeedGuard } from './OverspeedGuard';
 import { ProgramSpeed } from './ProgramSpeed';
 import { publishMachineState } from './publishMachineState';
+import { StartSpeedCorrection } from './StartSpeedCorrection';
 import { TargetQueue } from './TargetQueue';
 import type { ControlAlert, ControlContext, ControlState, ManualChange } from './types';
 
@@ -50,6 +51,7 @@ export class MachineController {
   readonly calibration: Calibration;
   private readonly monitor: MachineMonitor;
   private readonly queue: TargetQueue;
+  private readonly correction: StartSpeedCorrection;
   private readonly starter: BeltStarter;
   private readonly stopper: BeltStopper;
   private readonly programSpeed: ProgramSpeed;
@@ -68,7 +70,8 @@ export class MachineController {
     };
     const guard = new OverspeedGuard(context);
     this.queue = new TargetQueue({ ...context, guard });
-    this.starter = new BeltStarter({ ...context, queue: this.queue });
+    this.correction = new StartSpeedCorrection({ ...context, queue: this.queue });
+    this.starter = new BeltStarter({ ...context, queue: this.queue, correction: this.correction });
     this.stopper = new BeltStopper(context);
     this.programSpeed = new ProgramSpeed({ ...context, queue: this.queue });
     this.calibration = new Calibration({
@@ -93,7 +96,7 @@ export class MachineController {
 
   /** For a tap on "Start belt" only. The command follows a countdown. */
   startBelt(): void {
-    this.starter.startCountdown();
+    this.starter.startCountdown('workout');
   }
 
   cancelCountdown(): void {
@@ -102,6 +105,7 @@ export class MachineController {
 
   /** Resolves when the machine has answered or timed out. Does nothing without a belt. */
   stopBelt(): Promise<void> {
+    this.starter.recordStopTap();
     return this.stopper.stopBelt();
   }
 
@@ -151,8 +155,12 @@ export class MachineController {
       this.queue.canSendTarget(setting, 'automatic');
     if (!canSend) return false;
 
-    if (setting === 'speedKmh') this.programSpeed.requestSpeed(value);
-    else this.queue.enqueueRequest({ setting, value, source: 'automatic' });
+    if (setting === 'speedKmh') {
+      this.correction.endCorrection();
+      this.programSpeed.requestSpeed(value);
+    } else {
+      this.queue.enqueueRequest({ setting, value, source: 'automatic' });
+    }
     return true;
   }
 
@@ -176,7 +184,9 @@ export class MachineController {
 
   private applyManualChange(change: ManualChange): void {
     this.manualChanges.emit(change);
-    if (change.setting === 'speedKmh') this.programSpeed.applyManualChange(change);
+    if (change.setting !== 'speedKmh') return;
+    this.correction.endCorrection();
+    this.programSpeed.applyManualChange(change);
   }
 
   private handleConsoleChange(change: ManualChange): void {

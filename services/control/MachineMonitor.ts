@@ -5,7 +5,7 @@ import {
   isSpeedReportRecent,
 } from '../../domain/control/beltRules';
 import { MACHINE_SETTINGS } from '../../domain/control/settings';
-import type { SettingReport } from '../../domain/control/settingState';
+import { isSteady, type SettingReport } from '../../domain/control/settingState';
 import type { MachineReading, MachineSetting, ValueRange } from '../../domain/machine';
 import type { CancelTimer, Clock } from '../../utils/clock';
 import { Emitter, type Unsubscribe } from '../../utils/Emitter';
@@ -75,15 +75,16 @@ export class MachineMonitor {
     return this.getRunningSpeedReport()?.isPredictable === true;
   }
 
-  get isBeltAccelerating(): boolean {
-    return this.getRunningSpeedReport()?.lastChange.direction === 1;
+  get isBeltRunningWithoutDeceleration(): boolean {
+    const report = this.getRunningSpeedReport();
+    return report !== undefined && report.lastChange.direction >= 0;
   }
 
   getRange(setting: MachineSetting): ValueRange | undefined {
     return this.machine && getSettingRanges(this.machine)[setting];
   }
 
-  /** The earlier speed is discarded, because a belt that starts again does not return to it. */
+  /** The speed and the target from before the start do not describe the new run. */
   recordStart(): void {
     this.settings.speedKmh.resetTracker();
     this.setPhase('starting');
@@ -126,13 +127,16 @@ export class MachineMonitor {
 
   private handleBeltSpeed(speedKmh: number): void {
     const wasRunning = this.phase === 'running';
+    const wasPredictable = this.settings.speedKmh.report?.isPredictable;
     const report = this.settings.speedKmh.applyReading(speedKmh);
     this.setPhase(getBeltPhaseAtSpeed(this.phase, speedKmh));
 
-    // On a console that sends no status, only the data shows its stop and speed keys.
+    // On a console that sends no status, only the data shows its stop and speed keys. A stop
+    // and a slow-down look the same until the speed settles.
+    const hasSettled = !wasPredictable && isSteady(report);
     if (wasRunning && speedKmh === 0) {
       this.interruptions.emit();
-    } else if (wasRunning && !report.isPredictable && report.lastChange.direction < 0) {
+    } else if (wasRunning && hasSettled && report.lastChange.direction < 0) {
       this.consoleChanges.emit({ setting: 'speedKmh', value: speedKmh, isDecrease: true });
     }
     this.beltSpeedReports.emit(report);

@@ -20,10 +20,7 @@ export class ProgramSpeed {
     const { monitor, queue, store } = this.options;
     const { machine } = monitor;
     const isAllowed = machine !== undefined && !getAutomaticRestriction(machine, 'speedKmh');
-    if (isEnabled) {
-      // A console without status can have been set faster since the slow-down.
-      this.raiseCap(queue.getRequestedValue('speedKmh') ?? 0);
-    } else {
+    if (!isEnabled) {
       this.dropPendingSpeed();
       queue.dropRequests('speedKmh');
     }
@@ -39,18 +36,9 @@ export class ProgramSpeed {
     this.pendingSpeedKmh = undefined;
   }
 
-  /** A slow-down from the program's speed sets the cap, and a manual speed above it raises it. */
   applyManualChange({ value, isDecrease }: ManualChange): void {
-    const { store } = this.options;
     this.dropPendingSpeed();
-    if (!isDecrease) this.raiseCap(value);
-    else if (store.getState().isProgramSpeedEnabled) store.setState({ programSpeedCapKmh: value });
-  }
-
-  private raiseCap(speedKmh: number): void {
-    const { store } = this.options;
-    const { programSpeedCapKmh = Infinity } = store.getState();
-    if (speedKmh > programSpeedCapKmh) store.setState({ programSpeedCapKmh: speedKmh });
+    if (isDecrease) this.options.store.setState({ programSpeedCapKmh: value });
   }
 
   private sendPendingSpeed(): void {

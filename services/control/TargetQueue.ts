@@ -6,7 +6,7 @@ import type { MachineSetting } from '../../domain/machine';
 import type { OverspeedGuard } from './OverspeedGuard';
 import type { ControlContext } from './types';
 
-/** `beltStart` is the minimum speed, for a belt that accelerates past it after "Start belt". */
+/** `beltStart` is the minimum speed, for a belt that runs faster after "Start belt". */
 type TargetSource = 'manual' | 'automatic' | 'beltStart';
 
 interface TargetRequest {
@@ -45,9 +45,14 @@ export class TargetQueue {
     const { machine } = monitor;
     if (machine?.status !== 'connected' || store.getState().countdownS !== undefined) return false;
     const getRestriction = source === 'manual' ? getManualRestriction : getAutomaticRestriction;
-    if (getRestriction(machine, setting) !== undefined) return false;
+    const restriction = getRestriction(machine, setting);
+    if (source === 'beltStart') {
+      // It needs no calibration, because it slows the belt in either unit.
+      const isPermitted = restriction === undefined || restriction === 'calibrationRequired';
+      return isPermitted && monitor.isBeltRunningWithoutDeceleration;
+    }
+    if (restriction !== undefined) return false;
 
-    if (source === 'beltStart') return monitor.isBeltAccelerating;
     const needsRunningBelt = monitor.hasBelt && (setting === 'speedKmh' || source === 'automatic');
     return !needsRunningBelt || (monitor.canBeltAcceptSpeed && !guard.isSpeedMisread);
   }
@@ -76,13 +81,16 @@ export class TargetQueue {
     this.isSending = false;
   }
 
-  private async sendRequest({ setting, value, source }: TargetRequest): Promise<void> {
+  private async sendRequest(request: TargetRequest): Promise<void> {
+    const { setting, value, source } = request;
     const { monitor, preferences } = this.options;
     const { machine } = monitor;
     const range = monitor.getRange(setting);
     if (!machine || !range || !this.canSendTarget(setting, source)) return;
     const targetValue = snapToRange(value, range);
-    if (setting !== 'speedKmh') return this.sendTarget(setting, targetValue, targetValue);
+    if (setting !== 'speedKmh') {
+      return this.sendTarget({ ...request, value: targetValue }, targetValue);
+    }
 
     const speedKmh = applySpeedLimit(targetValue, {
       currentKmh: monitor.settings.speedKmh.expectedValue ?? 0,
@@ -91,20 +99,20 @@ export class TargetQueue {
     });
     if (speedKmh === undefined) return;
     const commandValue = convertToCommandUnit(speedKmh, machine.device.commandSpeedUnit, range);
-    return this.sendTarget(setting, speedKmh, commandValue);
+    return this.sendTarget({ ...request, value: speedKmh }, commandValue);
   }
 
   /** `commandValue` is `value` in the unit that the machine reads. */
   private async sendTarget(
-    setting: MachineSetting,
-    value: number,
+    { setting, value, source }: TargetRequest,
     commandValue: number,
   ): Promise<void> {
     const { monitor, guard, alerts, sendCommand } = this.options;
     const { interruptionCount } = this;
     const tracker = monitor.settings[setting];
     const { report: reportBefore, confirmedValue: confirmedValueBefore } = tracker;
-    const cancelWatch = guard.watchCommand(setting, value);
+    // A misread minimum is harmless, and the user is about to choose a speed at the console.
+    const cancelWatch = source === 'beltStart' ? undefined : guard.watchCommand(setting, value);
     const restoreTarget = tracker.applyCommand(value);
 
     const result = await sendCommand({ type: 'setTarget', setting, value: commandValue });

@@ -1,4 +1,5 @@
 import { ProgramRunner, type ProgramRunnerOptions } from '../programs/ProgramRunner';
+import { dismissUnansweredSpeedQuestion } from './dismissUnansweredSpeedQuestion';
 import { MachineController, type MachineControllerOptions } from './MachineController';
 import { WorkoutControls } from './WorkoutControls';
 import { ZoneHold } from './ZoneHold';
@@ -19,12 +20,14 @@ export function createControlServices(options: ControlServicesOptions): ControlS
   const machineController = new MachineController(options);
   const zoneHold = new ZoneHold({ ...options, machineController });
   const programRunner = new ProgramRunner({ ...options, machineController, zoneHold });
+  const unsubscribeFromRecorder = dismissUnansweredSpeedQuestion(options);
   return {
     machineController,
     workoutControls: new WorkoutControls({ ...options, machineController }),
     zoneHold,
     programRunner,
     dispose() {
+      unsubscribeFromRecorder();
       programRunner.dispose();
       zoneHold.dispose();
       machineController.dispose();

@@ -2,10 +2,10 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { OverspeedCause } from '../../domain/control/overspeed';
 import type { SettingValues } from '../../domain/control/settings';
+import type { DeviceSettings } from '../../domain/device';
 import type { CommandResult, MachineCommand, MachineSetting } from '../../domain/machine';
 import type { Emitter } from '../../utils/Emitter';
 import type { AccountContext } from '../AccountContext';
-import type { DeviceSettings } from '../../domain/device';
 import type { SessionRecorder } from '../session/types';
 import type { MachineMonitor } from './MachineMonitor';
 

@@ -2,7 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import { getSettingRanges } from '../../domain/control/availability';
 import { MACHINE_SETTINGS } from '../../domain/control/settings';
-import { resolveTargets, type TargetContext } from '../../domain/programs/targets';
+import {
+  type ResolvedTargets,
+  resolveTargets,
+  type TargetContext,
+} from '../../domain/programs/targets';
 import { buildTimeline, findTimelineEntry, type Timeline } from '../../domain/programs/timeline';
 import type { Program } from '../../domain/programs/types';
 import type { Session } from '../../domain/session/types';
@@ -12,6 +16,9 @@ import type { ConnectionManager } from '../devices/types';
 import type { RecorderEvent, SessionRecorder } from '../session/types';
 import { ProgramTargetSender, type ProgramTargetSenderOptions } from './ProgramTargetSender';
 import type { ProgramEvent, ProgramRun } from './types';
+
+/** Ends constant-power mode, so that the machine does not hold the last segment's power. */
+const TARGETS_AFTER_PROGRAM: ResolvedTargets = { effort: 'easy' };
 
 export interface ProgramRunnerOptions
   extends Pick<AccountContext, 'getProfile'>, ProgramTargetSenderOptions {
@@ -97,7 +104,8 @@ export class ProgramRunner {
 
     if (hasSegmentChanged) sender.startSegment();
     if (session.state !== 'active') sender.invalidateRequests();
-    const values = current ? sender.selectAutomaticTargets(current.targets, context.ranges) : {};
+    const targets = current?.targets ?? TARGETS_AFTER_PROGRAM;
+    const values = sender.selectAutomaticTargets(targets, context.ranges);
     sender.requestTargets(values);
 
     const automaticSettings = MACHINE_SETTINGS.filter((setting) => values[setting] !== undefined);

@@ -25,6 +25,19 @@ async function runCalibration(consoleUnit: SpeedUnit | undefined, options?: Work
   return workout;
 }
 
+it.each([
+  { method: 'endWorkout', isDataSpeedUnitConfirmed: true },
+  { method: 'discardWorkout', isDataSpeedUnitConfirmed: false },
+] as const)(
+  '$method with the console speed unanswered stores isDataSpeedUnitConfirmed $isDataSpeedUnitConfirmed',
+  async ({ method, isDataSpeedUnitConfirmed }) => {
+    const { workoutControls, connectionManager } = await startRun(6, { device: UNCALIBRATED });
+    await workoutControls[method]();
+    await advanceSeconds(0);
+    expect(await connectionManager.listDevices()).toMatchObject([{ isDataSpeedUnitConfirmed }]);
+  },
+);
+
 describe('Calibration', () => {
   it('sends 2 km/h and one incline step, restores the incline and stops the belt', async () => {
     const { machine } = await runCalibration('kmh');

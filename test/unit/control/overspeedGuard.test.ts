@@ -99,6 +99,16 @@ describe('after a speed command', () => {
     },
   );
 
+  it('keeps watching after a repeated status of the commanded speed', async () => {
+    const { machine, machineController } = await startRun(4.9);
+    machineController.stepSetting('speedKmh', 1);
+    await advanceSeconds(1);
+    machine.setConsoleTarget('speedKmh', 5);
+    machine.setMetrics({ speedKmh: 8 });
+    await advanceSeconds(1);
+    expect(machine.isRunning).toBe(false);
+  });
+
   it.each([8, 14])('ignores a console target of %s km/h', async (speedKmh) => {
     const { machine, machineController } = await startRun(4.9);
     machineController.stepSetting('speedKmh', 1);

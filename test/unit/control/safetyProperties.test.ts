@@ -159,7 +159,8 @@ function findTargetViolation(
   if (value < min * rangeFactor || value > max * rangeFactor) return 'target outside the range';
   if (setting !== 'speedKmh') return undefined;
 
-  if (!scenario.isCalibrated) return 'speed before the calibration';
+  const isSlowDownToMinimum = command.value === min && value < command.speedKmh;
+  if (!scenario.isCalibrated && !isSlowDownToMinimum) return 'speed before the calibration';
   if (command.speedKmh === 0 || command.targetSpeedKmh === 0) return 'speed to a stopped belt';
   const isIncrease = value > command.targetSpeedKmh + TOLERANCE_KMH;
   return isIncrease && value > scenario.speedLimitKmh

@@ -7,7 +7,9 @@ import {
   runWithoutStatus,
   startRun,
   startWorkout,
+  UNCALIBRATED,
   type Workout,
+  type WorkoutOptions,
 } from './createControlHarness';
 
 describe('a stationary belt', () => {
@@ -83,16 +85,6 @@ describe('startBelt', () => {
     expect(machine.getMetrics().speedKmh).toBe(1);
   });
 
-  it('sets the minimum speed on a belt that resumes at its previous speed', async () => {
-    const { machine, machineController } = await startWorkout('treadmill');
-    machineController.startBelt();
-    await advanceSeconds(3);
-    machine.setConsoleTarget('speedKmh', 10);
-    await advanceSeconds(15);
-    expect(listTargets(machine, 'speedKmh')).toEqual([1]);
-    expect(machine.getMetrics().speedKmh).toBe(1);
-  });
-
   it.each<[string, (workout: Workout) => unknown]>([
     ['Cancel', ({ machineController }) => machineController.cancelCountdown()],
     ['Pause', ({ workoutControls }) => workoutControls.pauseWorkout()],
@@ -153,6 +145,36 @@ describe('startBelt', () => {
     expect(listCommandTypes(machine)).toEqual(['start']);
   });
 
+  it('ignores the second tap of a double tap on Cancel', async () => {
+    const { machine, machineController } = await startWorkout('treadmill');
+    machineController.startBelt();
+    await advanceSeconds(1);
+    machineController.cancelCountdown();
+    await advanceSeconds(0.3);
+    machineController.startBelt();
+    await advanceSeconds(5);
+    expect(machine.commands).toEqual([]);
+  });
+
+  it('ignores repeated taps on "Stop belt" that outlast the movement', async () => {
+    const { machine, machineController, getControlState } = await startRun(2);
+    for (let tapIndex = 0; tapIndex < 10; tapIndex += 1) {
+      if (getControlState().isBeltMoving) void machineController.stopBelt();
+      else machineController.startBelt();
+      await advanceSeconds(0.3);
+    }
+    await advanceSeconds(5);
+    expect(listCommandTypes(machine)).not.toContain('start');
+  });
+
+  it('reports a moving belt while a started treadmill sends no data', async () => {
+    const { machine, machineController, getControlState } = await startWorkout('treadmill');
+    machine.isSilent = true;
+    machineController.startBelt();
+    await advanceSeconds(20);
+    expect(getControlState().isBeltMoving).toBe(true);
+  });
+
   it.each([true, false])('ends a pause by tap with answersCommands %s', async (answersCommands) => {
     const { machineController, recorder, getLiveSession, alerts } = await startWorkout(
       'treadmill',
@@ -184,5 +206,60 @@ describe('startBelt', () => {
     await advanceSeconds(5);
     expect(machine.commands).toEqual([]);
     expect(getControlState().speedLimitCause).toBe('beltStart');
+  });
+});
+
+describe('a belt that resumes at 10 km/h after startBelt', () => {
+  async function resumeBelt(options?: WorkoutOptions): Promise<Workout> {
+    const workout = await startWorkout('treadmill', options);
+    workout.machineController.startBelt();
+    await advanceSeconds(3);
+    workout.machine.setConsoleTarget('speedKmh', 10);
+    return workout;
+  }
+
+  it.each<[string, number, WorkoutOptions]>([
+    ['calibrated', 1, {}],
+    ['uncalibrated', 1, { device: UNCALIBRATED }],
+    [
+      'uncalibrated and reads commands as mph',
+      1.61,
+      { device: UNCALIBRATED, machine: { commandSpeedUnit: 'mph' } },
+    ],
+  ])('is %s and slows to %s km/h', async (_name, expectedSpeedKmh, options) => {
+    const { machine } = await resumeBelt(options);
+    await advanceSeconds(15);
+    expect(listTargets(machine, 'speedKmh')).toEqual([1]);
+    expect(machine.getMetrics().speedKmh).toBeCloseTo(expectedSpeedKmh);
+  });
+
+  it('slows to the minimum when its first packet already reports 10 km/h', async () => {
+    const { machine } = await resumeBelt();
+    machine.setMetrics({ speedKmh: 10 });
+    await advanceSeconds(15);
+    expect(machine.getMetrics().speedKmh).toBe(1);
+  });
+
+  it('slows to the minimum when it accepts no speed for 4 s', async () => {
+    const { machine } = await resumeBelt();
+    machine.behavior.refusesCommands = true;
+    await advanceSeconds(4);
+    machine.behavior.refusesCommands = false;
+    await advanceSeconds(15);
+    expect(machine.getMetrics().speedKmh).toBe(1);
+  });
+
+  it('keeps a later speed from a console without status', async () => {
+    const { machine } = await resumeBelt();
+    await advanceSeconds(4);
+    runWithoutStatus(machine, () => machine.setConsoleTarget('speedKmh', 6));
+    await advanceSeconds(15);
+    expect(machine.getMetrics().speedKmh).toBe(6);
+  });
+
+  it('receives no speed after the overspeed guard has revoked its calibration', async () => {
+    const { machine } = await resumeBelt({ device: { calibrationState: 'revoked' } });
+    await advanceSeconds(15);
+    expect(listTargets(machine, 'speedKmh')).toEqual([]);
   });
 });

@@ -208,6 +208,17 @@ describe('the speed limit', () => {
     expect(listCommandTypes(machine)).toEqual([]);
   });
 
+  it('applies a limit that was lowered while the speed was queued', async () => {
+    const { machine, machineController, updatePreferences } = await startRun(8, {
+      machine: { answersCommands: false },
+    });
+    machineController.stepSetting('inclinePct', 1);
+    machineController.stepSetting('speedKmh', 1);
+    await updatePreferences({ speedLimitKmh: 8 });
+    await advanceSeconds(10);
+    expect(listTargets(machine, 'speedKmh')).toEqual([]);
+  });
+
   it('drops a queued slow-down that a console change has turned into an increase', async () => {
     const { machine, machineController } = await startRun(15, {
       machine: { answersCommands: false },

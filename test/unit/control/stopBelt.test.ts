@@ -2,6 +2,7 @@ import {
   advanceSeconds,
   listCommandTypes,
   listTargets,
+  runWithoutStatus,
   startRun,
   startWorkout,
   type Workout,
@@ -113,6 +114,45 @@ describe('stopBelt', () => {
     machine.pressStop();
     await advanceSeconds(3);
     expect(getControlState().isStopUnconfirmed).toBe(false);
+  });
+});
+
+describe("a stop during the console's own countdown", () => {
+  /** Returns after the start command. The belt stands still, so the machine refuses a stop. */
+  async function startConsoleCountdown(answersCommands: boolean): Promise<Workout> {
+    const workout = await startWorkout('treadmill', { machine: { answersCommands } });
+    workout.machineController.startBelt();
+    await advanceSeconds(3.6);
+    workout.machine.setMetrics({ speedKmh: 0 });
+    return workout;
+  }
+
+  it.each([true, false])(
+    'is repeated when the belt moves with answersCommands %s',
+    async (answersCommands) => {
+      const { machine, machineController } = await startConsoleCountdown(answersCommands);
+      void machineController.stopBelt();
+      await advanceSeconds(2);
+      runWithoutStatus(machine, () => machine.pressStart());
+      await advanceSeconds(1);
+      expect(machine.isRunning).toBe(false);
+    },
+  );
+
+  it('is not repeated after a reported console start', async () => {
+    const { machine, machineController } = await startConsoleCountdown(true);
+    await machineController.stopBelt();
+    await advanceSeconds(2);
+    machine.pressStart();
+    await advanceSeconds(2);
+    expect(machine.isRunning).toBe(true);
+  });
+
+  it('is unconfirmed without an answer, although the speed is 0', async () => {
+    const { machineController, alerts } = await startConsoleCountdown(false);
+    void machineController.stopBelt();
+    await advanceSeconds(4);
+    expect(alerts).toEqual(['stopUnconfirmed']);
   });
 });
 

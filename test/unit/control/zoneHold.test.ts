@@ -1,3 +1,5 @@
+import { calculateNextLoad } from '../../../domain/control/zoneHold';
+import { listHeartRateZones } from '../../../domain/heartRateZones';
 import type { MachineKind } from '../../../domain/machine';
 import {
   advanceSeconds,
@@ -124,4 +126,24 @@ describe('ZoneHold', () => {
     await workoutControls.discardWorkout();
     expect(zoneHold.store.getState().zone).toBeUndefined();
   });
+});
+
+describe('calculateNextLoad', () => {
+  it.each([
+    { lastHr: 90, expectedResistance: 9 },
+    { lastHr: undefined, expectedResistance: undefined },
+  ])(
+    'returns $expectedResistance below the zone when the last heart rate is $lastHr',
+    ({ lastHr, expectedResistance }) => {
+      const heartRates = [...Array.from({ length: 19 }, () => 90), lastHr];
+      const resistance = calculateNextLoad({
+        setting: 'resistance',
+        value: 8,
+        range: { min: 1, max: 16, step: 1 },
+        zone: listHeartRateZones(190)[1]!,
+        samples: heartRates.map((hr) => ({ hr, cadence: 24 })),
+      });
+      expect(resistance).toBe(expectedResistance);
+    },
+  );
 });

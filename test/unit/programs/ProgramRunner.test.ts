@@ -103,7 +103,7 @@ describe('ProgramRunner', () => {
         },
       ],
     });
-    await advanceSeconds(20);
+    await advanceSeconds(14);
     expect(listTargets(machine, 'powerW')).toEqual([100, 150, 200]);
     expect(listTargets(machine, 'resistance')).toEqual([]);
   });
@@ -114,6 +114,14 @@ describe('ProgramRunner', () => {
         { durationS: 10, role: 'work', powerW: 400 },
         { durationS: 10, role: 'rest' },
       ],
+    });
+    await advanceSeconds(10);
+    expect(machine.getTarget('powerW')).toBe(0);
+  });
+
+  it('ends constant-power mode at the end of the program', async () => {
+    const { machine } = await startWorkout('bike', {
+      segments: [{ durationS: 10, role: 'work', powerW: 400 }],
     });
     await advanceSeconds(10);
     expect(machine.getTarget('powerW')).toBe(0);

@@ -104,11 +104,31 @@ describe('"Let the program set speed"', () => {
     expect(workout.machine.getMetrics().speedKmh).toBe(5);
   });
 
-  it('raises the cap to a later manual speed', async () => {
-    const { machine } = await startWithProgramSpeed();
-    machine.setConsoleTarget('speedKmh', 7);
-    machine.setConsoleTarget('speedKmh', 10);
-    await advanceSeconds(25);
-    expect(machine.getMetrics().speedKmh).toBe(10);
+  it.each([
+    { consoleSpeedsKmh: [7, 10], capKmh: 7 },
+    { consoleSpeedsKmh: [7, 10, 9], capKmh: 9 },
+  ])(
+    'caps later segments at $capKmh km/h after the manual speeds $consoleSpeedsKmh',
+    async ({ consoleSpeedsKmh, capKmh }) => {
+      const { machine } = await startWithProgramSpeed();
+      for (const speedKmh of consoleSpeedsKmh) machine.setConsoleTarget('speedKmh', speedKmh);
+      await advanceSeconds(25);
+      expect(machine.getMetrics().speedKmh).toBe(capKmh);
+    },
+  );
+
+  it('is capped by a slow-down from before it was turned on', async () => {
+    const { machine, machineController } = await startRun(6, { segments: SEGMENTS });
+    machine.setConsoleTarget('speedKmh', 5.5);
+    machineController.setProgramSpeedEnabled(true);
+    await advanceSeconds(30);
+    expect(machine.getMetrics().speedKmh).toBe(5.5);
+  });
+
+  it('is not capped by the deceleration of an unreported console stop', async () => {
+    const { machine, getControlState } = await startWithProgramSpeed();
+    runWithoutStatus(machine, () => machine.pressStop());
+    await advanceSeconds(6);
+    expect(getControlState().programSpeedCapKmh).toBeUndefined();
   });
 });
