@@ -10,21 +10,25 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-const LARGE_FONT_SIZE = 24;
+/** The system's font scale enlarges text up to this size, so body text never outgrows a heading. */
+const MAX_SCALED_FONT_SIZE = 28;
+/** For text that is already large or has no room to grow. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;
 
 export function AppText({
   variant = 'body',
   tone = 'text',
   isCentered = false,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const typography = TYPOGRAPHY[variant];
+  const maxScale = Math.max(MAX_SCALED_FONT_SIZE / typography.fontSize, MAX_COMPACT_FONT_SCALE);
   return (
     <Text
-      // Large text follows the system's font scale less, so that it still fits its line.
-      maxFontSizeMultiplier={typography.fontSize >= LARGE_FONT_SIZE ? 1.15 : 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? maxScale}
       style={[typography, { color: colors[tone] }, isCentered && styles.centered, style]}
       {...textProps}
     />

@@ -42,5 +42,5 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { borderWidth: 1, padding: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACING.md },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADIUS, SIZE, SPACING } from '../context/theme';
+import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
-import { AppText } from './AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -11,8 +11,8 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: 'primary' | 'outline' | 'plain' | 'danger' | 'dangerOutline';
-  /** `pill` is the compact shape for a button inside a card. */
-  shape?: 'block' | 'pill';
+  /** A `pill` goes inside a card. A `tile` has its icon above its label, so that three fit a row. */
+  shape?: 'block' | 'pill' | 'tile';
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -39,6 +39,7 @@ export function Button({
     danger: [colors.danger, colors.danger, colors.onDanger],
     dangerOutline: ['transparent', colors.danger, colors.danger],
   }[variant];
+  const isTile = shape === 'tile';
 
   return (
     <Touchable
@@ -53,7 +54,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={color} />
       )}
-      <AppText variant="strong" isCentered style={[styles.label, { color }]}>
+      <AppText
+        variant="strong"
+        isCentered
+        maxFontSizeMultiplier={isTile ? MAX_COMPACT_FONT_SCALE : undefined}
+        style={[styles.label, isTile && styles.tileLabel, { color }]}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -70,6 +76,15 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   block: { minHeight: SIZE.liveControl, borderRadius: RADIUS.card, paddingHorizontal: SPACING.md },
-  pill: { minHeight: SIZE.touchTarget, borderRadius: RADIUS.pill, paddingHorizontal: SPACING.xl },
+  pill: { minHeight: SIZE.touchTarget, borderRadius: RADIUS.pill, paddingHorizontal: SPACING.lg },
+  tile: {
+    flexDirection: 'column',
+    gap: 0,
+    minHeight: SIZE.liveControl,
+    borderRadius: RADIUS.card,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: 2,
+  },
   label: { flexShrink: 1 },
+  tileLabel: { fontSize: TYPOGRAPHY.label.fontSize },
 });

@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     minWidth: SIZE.touchTarget,
     maxWidth: '100%',
+    paddingVertical: SPACING.xs,
     borderWidth: 1,
   },
   block: { flexGrow: 1, borderRadius: RADIUS.choice, paddingHorizontal: SPACING.xs },

@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  action: { marginTop: SPACING.sm },
+  action: { minWidth: 140, marginTop: SPACING.sm },
 });

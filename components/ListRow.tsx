@@ -4,12 +4,10 @@ import { StyleSheet, type AccessibilityProps } from 'react-native';
 import { RADIUS, SIZE, SPACING } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
 import { Icon } from './Icon';
-import { RowText } from './RowText';
+import { RowText, type RowTextProps } from './RowText';
 import { Touchable } from './Touchable';
 
-interface ListRowProps extends AccessibilityProps {
-  title: string;
-  subtitle?: string;
+interface ListRowProps extends RowTextProps, AccessibilityProps {
   leading?: ReactNode;
   /** Shown before the chevron. */
   trailing?: ReactNode;
@@ -20,6 +18,7 @@ interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   subtitle,
+  value,
   leading,
   trailing,
   onPress,
@@ -35,7 +34,7 @@ export function ListRow({
       {...accessibilityProps}
     >
       {leading}
-      <RowText title={title} subtitle={subtitle} />
+      <RowText title={title} subtitle={subtitle} value={value} />
       {trailing}
       <Icon name="chevron-forward" size={20} color={colors.secondaryText} />
     </Touchable>

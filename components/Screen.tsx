@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -30,7 +30,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // The tab bar includes the bottom inset.
-  const tabBarHeight = use(BottomTabBarHeightContext);
+  const tabBarHeight = use(TabBarLayoutContext)?.height;
   const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
 
   return (

@@ -41,7 +41,10 @@ export function ScreenHeader({
         variant={titleVariant}
         role="heading"
         isCentered
-        numberOfLines={2}
+        allowFontScaling={false}
+        adjustsFontSizeToFit
+        // With a second line, a long word would break in the middle instead of shrinking.
+        numberOfLines={title.includes(' ') ? 2 : 1}
         style={styles.title}
       >
         {title}

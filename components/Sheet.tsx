@@ -8,6 +8,7 @@ import { CONTENT_COLUMN, RADIUS, SIZE, SPACING } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ToastHost } from './ToastHost';
 
 interface SheetProps {
   title: string;
@@ -46,7 +47,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             <AppText variant="sectionTitle" role="heading" style={styles.fill}>
               {title}
             </AppText>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            <View style={styles.closeButton}>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -56,6 +59,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      {/* A native modal covers the app's own `ToastHost`. */}
+      <ToastHost />
     </Modal>
   );
 }
@@ -74,5 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: SPACING.md,
   },
+  // Aligns the icon, not its touch target, with the edge of the content.
+  closeButton: { marginRight: (SIZE.icon - SIZE.touchTarget) / 2 },
   content: { ...CONTENT_COLUMN, gap: SPACING.md },
 });

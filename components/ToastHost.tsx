@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -8,16 +8,23 @@ import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-function ToastMessage({ icon, text }: { icon: IconName; text?: string }): ReactElement | null {
+interface ToastMessageProps {
+  icon: IconName;
+  text1?: string;
+  isVisible: boolean;
+}
+
+function ToastMessage({ icon, text1: text, isVisible }: ToastMessageProps): ReactElement | null {
   const { colors } = useTheme();
+
+  // iOS has no live regions, and Android's stay silent when the same text is shown again.
+  useEffect(() => {
+    if (isVisible && text !== undefined) AccessibilityInfo.announceForAccessibility(text);
+  }, [isVisible, text]);
+
   if (text === undefined) return null;
   return (
-    <View
-      accessible
-      role="alert"
-      aria-live="polite"
-      style={[styles.toast, { backgroundColor: colors.primary }]}
-    >
+    <View accessible role="alert" style={[styles.toast, { backgroundColor: colors.primary }]}>
       <Icon name={icon} color={colors.onPrimary} />
       <AppText variant="strong" tone="onPrimary" style={styles.text}>
         {text}
@@ -27,12 +34,12 @@ function ToastMessage({ icon, text }: { icon: IconName; text?: string }): ReactE
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1 }) => <ToastMessage icon="checkmark-circle" text={text1} />,
-  error: ({ text1 }) => <ToastMessage icon="alert-circle" text={text1} />,
-  info: ({ text1 }) => <ToastMessage icon="information-circle" text={text1} />,
+  success: (toast) => <ToastMessage icon="checkmark-circle" {...toast} />,
+  error: (toast) => <ToastMessage icon="alert-circle" {...toast} />,
+  info: (toast) => <ToastMessage icon="information-circle" {...toast} />,
 };
 
-/** Shows the messages of `Toast.show({ type, text1 })`. */
+/** Shows the messages of `Toast.show({ type, text1 })`. The host mounted last receives them. */
 export function ToastHost(): ReactElement {
   return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.md} />;
 }

@@ -1,7 +1,4 @@
-import {
-  BottomTabBarHeightCallbackContext,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
+import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { SIZE } from '../context/theme';
+import { SIZE, SPACING } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
 import { RunningSessionBar } from '../screens/train/RunningSessionBar';
 import { SessionNoticeSheet } from '../screens/train/SessionNoticeSheet';
@@ -26,7 +23,7 @@ const TAB_ICONS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const reportLayout = use(TabBarLayoutCallbackContext);
 
   function selectTab(route: { key: string; name: string }): void {
     // On this event, the stack of the selected tab returns to its first screen.
@@ -36,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}
       style={{ backgroundColor: colors.background, paddingBottom: insets.bottom }}
     >
       <SessionNoticeSheet />
@@ -44,14 +41,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
+          const label = t(`tabs.${name}`);
           const isSelected = index === state.index;
           const color = isSelected ? colors.text : colors.secondaryText;
           return (
             <Touchable
               key={route.key}
               role="tab"
-              aria-label={t(`tabs.${name}`)}
+              aria-label={label}
               aria-selected={isSelected}
+              // The label has no room to scale, so iOS enlarges it on a long press.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               onPress={() => selectTab(route)}
               style={styles.tab}
             >
@@ -62,10 +63,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <AppText
                 variant="caption"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
+                allowFontScaling={false}
+                adjustsFontSizeToFit
                 style={[{ color }, isSelected && styles.selectedLabel]}
               >
-                {t(`tabs.${name}`)}
+                {label}
               </AppText>
               <View style={[styles.underline, isSelected && { backgroundColor: color }]} />
             </Touchable>
@@ -77,7 +79,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', height: SIZE.tabBar },
+  tabs: { flexDirection: 'row', height: SIZE.tabBar, paddingHorizontal: SPACING.xs },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   selectedLabel: { fontWeight: '800' },
   underline: { width: '40%', height: 2, borderRadius: 1 },
