@@ -155,10 +155,10 @@ export class Formatter {
 
   /** Formats `localDate` with weekday or month names, such as `{ month: 'long' }`. */
   formatDateParts(localDate: string, parts: Intl.DateTimeFormatOptions): string {
-    return new Date(localDate).toLocaleDateString(this.options.language, {
-      ...parts,
-      timeZone: 'UTC',
-    });
+    const { language, dateFormat } = this.options;
+    // Plain `en` puts the month first. German and Spanish always put the day first.
+    const locale = language === 'en' && dateFormat === 'dayFirst' ? 'en-GB' : language;
+    return new Date(localDate).toLocaleDateString(locale, { ...parts, timeZone: 'UTC' });
   }
 
   /** Uses the phone's current time zone unless `utcOffsetMin` is given. */

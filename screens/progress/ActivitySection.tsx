@@ -16,8 +16,8 @@ import { usePeriodReport } from '../../hooks/useProgressReports';
 import { useToday } from '../../hooks/useToday';
 import { MetricSelector } from './MetricSelector';
 import { PeriodChart } from './PeriodChart';
+import { PeriodComparison } from './PeriodComparison';
 import { PeriodPager } from './PeriodPager';
-import { PeriodStatistics } from './PeriodStatistics';
 
 const IMPORTED_TYPES: Record<ProgressMetric, HealthDataType[]> = {
   workoutCount: [],
@@ -47,33 +47,32 @@ export function ActivitySection(): ReactElement {
         value={unit}
         onChange={setUnit}
       />
-      <MetricSelector value={metric} onChange={setMetric} />
-      <Card>
-        <PeriodPager
-          period={period}
-          onChange={({ lastDate }) => setPastDate(lastDate < today ? lastDate : undefined)}
-        />
-        <QueryView query={query}>
-          {(report) => (
-            <>
-              <PeriodStatistics report={report} metric={metric} />
+      <PeriodPager
+        period={period}
+        onChange={({ lastDate }) => setPastDate(lastDate < today ? lastDate : undefined)}
+      />
+      <QueryView query={query}>
+        {(report) => (
+          <>
+            <MetricSelector totals={report.totals} value={metric} onChange={setMetric} />
+            <Card>
+              <PeriodComparison report={report} metric={metric} />
               <PeriodChart
                 key={`${report.period.unit}/${report.period.firstDate}`}
                 report={report}
                 metric={metric}
               />
-            </>
-          )}
-        </QueryView>
-        {period.lastDate < today && (
-          <Button
-            variant="outline"
-            shape="pill"
-            label={t('progress.backToToday')}
-            onPress={() => setPastDate(undefined)}
-          />
+            </Card>
+          </>
         )}
-      </Card>
+      </QueryView>
+      {period.lastDate < today && (
+        <Button
+          variant="outline"
+          label={t('progress.backToToday')}
+          onPress={() => setPastDate(undefined)}
+        />
+      )}
       {needsHealthSetup && (
         <Banner
           icon="footsteps-outline"

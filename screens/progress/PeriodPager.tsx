@@ -40,12 +40,7 @@ export function PeriodPager({ period, onChange }: PeriodPagerProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  // The negative margins line the arrows up with the card's content.
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: -SPACING.lg,
-    marginVertical: -SPACING.sm,
-  },
+  // The negative margins offset the padding of the arrows' touch targets.
+  row: { flexDirection: 'row', alignItems: 'center', margin: -SPACING.sm },
   name: { flex: 1 },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { ChoiceGroup } from '../../components/ChoiceGroup';
 import { EmptyState } from '../../components/EmptyState';
@@ -83,7 +82,7 @@ function RecordRow({
       title={title}
       subtitle={date}
       aria-label={`${title}: ${valueText}, ${date}`}
-      trailing={<AppText variant="cardTitle">{valueText}</AppText>}
+      value={valueText}
       onPress={() => navigation.navigate('SessionSummary', { sessionId })}
     />
   );

@@ -1,5 +1,6 @@
 import type { AndroidNativeProps, IOSNativeProps } from '@react-native-community/datetimepicker';
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { createDatePicker } from '../../platform/createDatePicker';
 import { buildSession, storeSession } from '../support/buildSession';
@@ -32,7 +33,7 @@ describe('periods', () => {
     await renderProgress();
     await pressButton('Earlier period');
 
-    expect(screen.getByRole('heading', { name: 'Mar 1 – Mar 7' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: '1 Mar – 7 Mar' })).toBeOnTheScreen();
     expect(screen.getByLabelText('vs previous: —')).toBeOnTheScreen();
   });
 
@@ -46,6 +47,12 @@ describe('periods', () => {
     await renderProgress({ preferences: { firstWeekday: 'sunday' } });
 
     expect(screen.getByLabelText('Workouts: 2')).toBeOnTheScreen();
+  });
+
+  test('shows the total of a metric that is not selected', async () => {
+    await renderProgress();
+
+    expect(screen.getByRole('radio', { name: 'Distance: 13.50 km' })).not.toBeChecked();
   });
 
   test('shows the value of a tapped bar', async () => {
@@ -62,7 +69,7 @@ describe('periods', () => {
       buildDistance('2027-03-09T12:00', '2027-03-09T13:00', 4000),
     ]);
     await runAction(() => accountServices.healthSync.requestPermissions());
-    await pressControl('radio', 'Distance');
+    await pressControl('radio', /^Distance/);
 
     expect(screen.getByLabelText('Distance: 17.50 km')).toBeOnTheScreen();
     expect(screen.getByText('4.00 km')).toBeOnTheScreen();
@@ -129,15 +136,25 @@ describe('weight', () => {
     expect(screen.getByLabelText('Weight (kg)')).toHaveDisplayValue('71');
   });
 
-  test('keeps the typed text when the save fails', async () => {
+  async function saveWeightWithFullStorage(text: string) {
     const { phone } = await renderProgress();
     phone.connections[0]!.onStatement = (sql) => {
       if (sql.includes('INSERT INTO weight_entry')) throw new Error('SQLITE_FULL');
     };
-    await typeWeight('71');
+    await typeWeight(text);
     await pressButton('Save');
+  }
 
-    expect(screen.getAllByText(/That didn't work/)).not.toHaveLength(0);
+  test('shows the toast of a failed save inside the sheet', async () => {
+    await saveWeightWithFullStorage('71');
+
+    const sheet = screen.UNSAFE_getByType(Modal);
+    expect(within(sheet).getByText(/That didn't work/)).toBeOnTheScreen();
+  });
+
+  test('keeps the typed text when the save fails', async () => {
+    await saveWeightWithFullStorage('71');
+
     expect(screen.getByLabelText('Weight (kg)')).toHaveDisplayValue('71');
   });
 });

@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { Sheet } from '../../../components/Sheet';
@@ -91,10 +90,6 @@ export function WeightSheet({ editedEntry, entries, onClose }: WeightSheetProps)
           t('weight.replaces', { weight: formatter.formatWeight(replacedEntry.kg).text })
         }
       />
-      {/* The sheet covers the toast that reports a failure elsewhere. */}
-      {(saving.isError || deletion.isError) && (
-        <Banner tone="danger" title={t('common.actionFailed')} />
-      )}
       <Button
         label={t('common.save')}
         isLoading={saving.isPending}

@@ -48,6 +48,15 @@ test.each([
   expect(formatter.formatDate('2027-03-09')).toBe(expected);
 });
 
+test.each([
+  ['dayFirst', '9 Mar'],
+  ['monthFirst', 'Mar 9'],
+] as const)('formats an English day and month with %s as %s', async (dateFormat, expected) => {
+  const formatter = await createFormatter({ preferences: { dateFormat } });
+  const text = formatter.formatDateParts('2027-03-09', { day: 'numeric', month: 'short' });
+  expect(text).toBe(expected);
+});
+
 test('formats a time at its stored UTC offset', async () => {
   const formatter = await createFormatter({ preferences: { timeFormat: '12h' } });
   expect(formatter.formatTime(Date.parse('2027-03-09T23:30:00Z'), -300)).toBe('6:30 PM');

@@ -16,7 +16,7 @@ import { formatTotal } from './formatTotal';
 
 const NO_DELTA = '—';
 
-export function PeriodStatistics({
+export function PeriodComparison({
   report,
   metric,
 }: {
@@ -25,32 +25,37 @@ export function PeriodStatistics({
 }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { value, unit } = formatTotal(formatter, report.totals, metric);
+  const name = t(`progress.metrics.${metric}`);
   const previous = formatTotal(formatter, report.previousTotals, metric);
   const deltaPct = calculateDeltaPct(report.totals[metric], report.previousTotals[metric]);
   const formatPercent = (pct: number): string =>
     t('progress.percent', { value: formatter.formatNumber(pct) });
 
   return (
-    <View>
-      <View style={styles.row}>
-        <Statistic label={t(`progress.metrics.${metric}`)} value={value} unit={unit} />
-        <Statistic
-          label={t('progress.versusPrevious')}
-          value={
-            deltaPct === undefined ? NO_DELTA : formatSigned(Math.round(deltaPct), formatPercent)
-          }
-          style={styles.delta}
-        />
+    <View style={styles.row}>
+      <View style={styles.titles}>
+        <AppText variant="cardTitle" role="heading">
+          {previous.unit === ''
+            ? name
+            : t('progress.metricWithUnit', { metric: name, unit: previous.unit })}
+        </AppText>
+        <AppText variant="label" tone="secondaryText">
+          {t(`progress.previous.${report.period.unit}`, { value: previous.text })}
+        </AppText>
       </View>
-      <AppText variant="label" tone="secondaryText">
-        {t(`progress.previous.${report.period.unit}`, { value: previous.text })}
-      </AppText>
+      <Statistic
+        label={t('progress.versusPrevious')}
+        value={
+          deltaPct === undefined ? NO_DELTA : formatSigned(Math.round(deltaPct), formatPercent)
+        }
+        style={styles.delta}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
-  delta: { alignItems: 'flex-end' },
+  titles: { flexGrow: 1, flexBasis: 130, gap: SPACING.xs },
+  delta: { marginLeft: 'auto', alignItems: 'flex-end' },
 });
