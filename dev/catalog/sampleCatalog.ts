@@ -8,31 +8,13 @@ export const SAMPLE_MEDIA_DIRECTORY = path.join(__dirname, 'media');
 /** The coaches are fictional. A negative `ageDays` is a future release. */
 const SAMPLE_VIDEOS = [
   {
-    id: 'hill-ride',
-    title: 'Hill Ride',
-    coach: 'Amara Lee',
-    category: 'cycling',
-    durationS: 300,
-    featured: true,
-    ageDays: 2,
-  },
-  {
-    id: 'steady-row',
-    title: 'Steady State Row',
-    coach: 'Ingrid Solberg',
-    category: 'rowing',
-    durationS: 240,
-    featured: true,
-    ageDays: 5,
-  },
-  {
     id: 'boxing-rounds',
     title: 'Heavy Bag Rounds',
     coach: 'Marcus Okafor',
     category: 'boxing',
     durationS: 180,
     featured: false,
-    ageDays: 8,
+    ageDays: 2,
   },
   {
     id: 'sunrise-flow',
@@ -41,7 +23,7 @@ const SAMPLE_VIDEOS = [
     category: 'yoga',
     durationS: 240,
     featured: false,
-    ageDays: 12,
+    ageDays: 5,
   },
   {
     id: 'tempo-run',
@@ -50,7 +32,7 @@ const SAMPLE_VIDEOS = [
     category: 'running',
     durationS: 300,
     featured: false,
-    ageDays: 19,
+    ageDays: 8,
   },
   {
     id: 'stair-climb',
@@ -59,7 +41,25 @@ const SAMPLE_VIDEOS = [
     category: 'stepper',
     durationS: 120,
     featured: false,
-    ageDays: 26,
+    ageDays: 12,
+  },
+  {
+    id: 'hill-ride',
+    title: 'Hill Ride',
+    coach: 'Amara Lee',
+    category: 'cycling',
+    durationS: 300,
+    featured: true,
+    ageDays: 32,
+  },
+  {
+    id: 'steady-row',
+    title: 'Steady State Row',
+    coach: 'Ingrid Solberg',
+    category: 'rowing',
+    durationS: 240,
+    featured: true,
+    ageDays: 35,
   },
   {
     id: 'full-body-strength',

@@ -27,9 +27,11 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         <AppText variant="wordmark" role="heading" isCentered>
           {t('common.appName')}
         </AppText>
-        <AppText tone="secondaryText" isCentered>
-          {t('signIn.tagline')}
-        </AppText>
+        {!isCodeSent && (
+          <AppText tone="secondaryText" isCentered>
+            {t('signIn.tagline')}
+          </AppText>
+        )}
       </View>
       {accountState.status === 'signedOut' && accountState.isExpired && (
         <Banner title={t('signIn.expiredTitle')} message={t('signIn.expiredMessage')} />

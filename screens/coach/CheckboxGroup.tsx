@@ -26,23 +26,20 @@ export function CheckboxGroup({
   }
 
   return (
-    <View role="group" aria-label={label} style={styles.grid}>
+    <View role="group" aria-label={label} style={styles.group}>
       {choices.map((choice) => (
-        <View key={choice.value} style={styles.cell}>
-          <ChoiceButton
-            role="checkbox"
-            label={choice.label}
-            isSelected={values.includes(choice.value)}
-            onPress={() => toggleValue(choice.value)}
-          />
-        </View>
+        <ChoiceButton
+          key={choice.value}
+          role="checkbox"
+          label={choice.label}
+          isSelected={values.includes(choice.value)}
+          onPress={() => toggleValue(choice.value)}
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  // Fixed columns keep each choice in position when a tick appears beside another.
-  cell: { width: '50%', padding: SPACING.xs },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { CONTENT_COLUMN, SPACING } from '../../context/theme';
 
 /** Replaces an empty thread, and says what a message sends to the server. */
@@ -15,10 +16,11 @@ export function CoachIntroduction({
   const { t } = useTranslation();
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-      <AppText variant="sectionTitle" isCentered>
+      <Icon name="chatbubbles" size={48} />
+      <AppText variant="sectionTitle" role="heading" isCentered style={styles.title}>
         {t('coach.introductionTitle')}
       </AppText>
-      <AppText variant="label" tone="secondaryText" isCentered style={styles.notice}>
+      <AppText variant="label" tone="secondaryText" isCentered>
         {t('coach.dataNotice')}
       </AppText>
       <AppText variant="label" tone="secondaryText" isCentered>
@@ -41,10 +43,11 @@ const styles = StyleSheet.create({
     ...CONTENT_COLUMN,
     maxWidth: 320,
     flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
-  button: { alignSelf: 'center', marginTop: SPACING.xs },
-  notice: { lineHeight: 20 },
+  title: { paddingHorizontal: SPACING.xl },
+  button: { marginTop: SPACING.sm },
 });

@@ -19,9 +19,9 @@ const RING_SIZE = { min: 76, max: 124 };
 
 export function RecoveryCard({ onOpen }: { onOpen: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const query = useRecoveryToday();
-  const ringSize = clampNumber(width - RESERVED_WIDTH * fontScale, RING_SIZE.min, RING_SIZE.max);
+  const ringSize = clampNumber(width - RESERVED_WIDTH, RING_SIZE.min, RING_SIZE.max);
 
   return (
     <HomeCard index={1}>
@@ -53,7 +53,14 @@ export function RecoveryCard({ onOpen }: { onOpen: () => void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  details: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm },
+  // With large text, the ring wraps onto its own line.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: SPACING.md,
+  },
+  details: { flexShrink: 1, alignItems: 'flex-start', gap: SPACING.sm },
   button: { marginTop: SPACING.sm },
 });

@@ -37,7 +37,7 @@ export function AccountSection(): ReactElement {
       )}
       <ListRow
         title={t('privacy.title')}
-        leading={<Icon name="lock-closed-outline" />}
+        leading={<Icon name="shield-checkmark-outline" />}
         onPress={() => navigation.navigate('Privacy')}
       />
       <Button

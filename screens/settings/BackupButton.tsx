@@ -13,7 +13,7 @@ export function BackupButton(): ReactElement {
   const { t } = useTranslation();
   const { backupExporter } = useAccountServices();
   const hasLiveSession = useHasLiveSession();
-  // A failure stays in view: a toast would be hidden behind the Delete account sheet.
+  // A failure stays in view, unlike a toast: the next step may be to delete the account.
   const backup = useMutation({
     mutationKey: BACKUP_MUTATION_KEY,
     mutationFn: () => backupExporter.shareBackup(),

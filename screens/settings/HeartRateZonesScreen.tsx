@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
@@ -19,7 +18,11 @@ export function HeartRateZonesScreen(): ReactElement {
   const { maxHr } = useProfile();
   const { control, saveButtonProps } = useProfileEditor();
   return (
-    <Screen title={t('settings.links.HeartRateZones')} hasBackButton>
+    <Screen
+      title={t('settings.links.HeartRateZones')}
+      hasBackButton
+      footer={<Button {...saveButtonProps} />}
+    >
       <Card style={styles.zones}>
         {listHeartRateZones(maxHr).map(({ zone, minPct, maxPct, minBpm, maxBpm }) => (
           <View key={zone} accessible style={styles.row}>
@@ -27,8 +30,8 @@ export function HeartRateZonesScreen(): ReactElement {
             <RowText
               title={t(`zones.names.${zone}`)}
               subtitle={t('zones.percentRange', { minPct, maxPct })}
+              value={t('zones.bpmRange', { minBpm, maxBpm })}
             />
-            <AppText variant="strong">{t('zones.bpmRange', { minBpm, maxBpm })}</AppText>
           </View>
         ))}
       </Card>
@@ -39,7 +42,6 @@ export function HeartRateZonesScreen(): ReactElement {
         hint={t('zones.maxHrHint')}
         inputMode="numeric"
       />
-      <Button {...saveButtonProps} />
     </Screen>
   );
 }

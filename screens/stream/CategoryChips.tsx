@@ -18,16 +18,17 @@ export function CategoryChips({
   selectedCategory,
   onSelect,
 }: CategoryChipsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  // Sorted by name, so that a new release does not move the chips.
+  const choices = categories
+    .map((category) => ({ category, label: formatCategory(t, category) }))
+    .sort((first, second) => first.label.localeCompare(second.label, i18n.language));
   return (
     <HorizontalList
       role="radiogroup"
       aria-label={t('stream.category')}
       gap={SPACING.sm}
-      data={[
-        { category: undefined, label: t('stream.allCategories') },
-        ...categories.map((category) => ({ category, label: formatCategory(t, category) })),
-      ]}
+      data={[{ category: undefined, label: t('stream.allCategories') }, ...choices]}
       renderItem={({ item: { category, label } }) => (
         <ChoiceButton
           shape="pill"

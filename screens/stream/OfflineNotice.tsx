@@ -18,20 +18,17 @@ export function OfflineNotice({ isRetrying, onRetry }: OfflineNoticeProps): Reac
   const { colors } = useTheme();
   return (
     <View style={styles.notice}>
-      <View
-        accessible
-        role="alert"
-        aria-live="polite"
-        style={[styles.tag, { backgroundColor: colors.track }]}
-      >
-        <Icon name="cloud-offline-outline" size={16} />
-        <AppText variant="label" style={styles.tagText}>
-          {t('stream.offline')}
+      <View accessible role="alert" aria-live="polite" style={styles.message}>
+        <View style={[styles.tag, { backgroundColor: colors.track }]}>
+          <Icon name="cloud-offline-outline" size={16} />
+          <AppText variant="label" style={styles.tagText}>
+            {t('stream.offline')}
+          </AppText>
+        </View>
+        <AppText variant="caption" tone="secondaryText" style={styles.hint}>
+          {t('stream.offlineHint')}
         </AppText>
       </View>
-      <AppText variant="caption" tone="secondaryText" style={styles.hint}>
-        {t('stream.offlineHint')}
-      </AppText>
       <IconButton
         icon="refresh"
         label={t('common.retry')}
@@ -44,13 +41,22 @@ export function OfflineNotice({ isRetrying, onRetry }: OfflineNoticeProps): Reac
 
 const styles = StyleSheet.create({
   notice: { ...CONTENT_COLUMN, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
   tag: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    padding: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.choice,
   },
   tagText: { fontWeight: '700' },
-  hint: { flex: 1 },
+  hint: { flexShrink: 1 },
 });

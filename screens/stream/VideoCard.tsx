@@ -46,7 +46,12 @@ export function VideoCard({ video, layout, onPress, style }: VideoCardProps): Re
     <Touchable
       aria-label={spokenParts.join(', ')}
       onPress={() => onPress(video.id)}
-      style={[styles.card, isRow && styles.rowCard, { backgroundColor: colors.card }, style]}
+      style={[
+        styles.card,
+        isRow ? styles.rowCard : styles.tileCard,
+        { backgroundColor: colors.card, borderColor: colors.track },
+        style,
+      ]}
     >
       <Image
         // The signed URL changes twice a day, and the key does not.
@@ -55,7 +60,7 @@ export function VideoCard({ video, layout, onPress, style }: VideoCardProps): Re
         style={[isRow ? styles.rowThumbnail : styles.thumbnail, { backgroundColor: colors.track }]}
       />
       <View style={[styles.text, isRow ? styles.rowText : styles.tileText]}>
-        <AppText variant={layout === 'featured' ? 'cardTitle' : 'strong'} numberOfLines={2}>
+        <AppText variant={layout === 'featured' ? 'cardTitle' : 'strong'} numberOfLines={3}>
           {video.title}
         </AppText>
         <AppText variant="label" numberOfLines={1}>
@@ -79,6 +84,8 @@ export function VideoCard({ video, layout, onPress, style }: VideoCardProps): Re
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  // The border keeps the card's shape when the thumbnail has the colour of the screen.
+  tileCard: { borderWidth: StyleSheet.hairlineWidth },
   rowCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.sm },
   thumbnail: { width: '100%', aspectRatio: 16 / 9 },
   rowThumbnail: { width: '38%', aspectRatio: 3 / 2, borderRadius: RADIUS.choice },

@@ -43,7 +43,7 @@ export async function signUp(page: Page, email = createEmailAddress()): Promise<
   await submitProfile(page);
   await pressButton(page, 'Allow Bluetooth');
   await pressButton(page, 'Allow notifications');
-  await pressButton(page, 'Connect Health Connect');
+  await pressButton(page, 'Allow Health Connect');
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }
 

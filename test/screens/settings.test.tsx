@@ -102,7 +102,9 @@ describe('account', () => {
     const { phone } = await openSettings();
     await pressButton('Delete account');
     expect(phone.backend.profile).toBeDefined();
-    await pressButton('Delete everything');
+    // One `act` scope, so that Sign-in's navigator mounts only after the deletion has finished.
+    const confirmButton = screen.getByRole('button', { name: 'Delete everything' });
+    await runAction(() => fireEvent.press(confirmButton));
     expect(phone.backend.profile).toBeUndefined();
   });
 
