@@ -1,5 +1,5 @@
 import type { MachineKind } from '../domain/machine';
-import type { Clock } from '../utils/clock';
+import { type Clock, waitForDelay } from '../utils/clock';
 import type { BleConnection, CharacteristicId } from './BleTransport';
 
 /** Machines notify about once a second, and enabling the notifications takes time too. */
@@ -30,6 +30,6 @@ export async function detectMachineKind(
   for (const source of sources) {
     connection.subscribeToCharacteristic(source.id, () => activeSources.add(source));
   }
-  await new Promise<void>((resolve) => clock.setTimeout(resolve, DETECTION_DURATION_MS));
+  await waitForDelay(clock, DETECTION_DURATION_MS);
   return findOnlyKind(activeSources);
 }

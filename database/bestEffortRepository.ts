@@ -9,6 +9,7 @@ import {
 import type { PersonalRecord, RankedEffort, RecordStatus } from '../domain/records/types';
 import type { Session } from '../domain/session/types';
 import type { SqlExecutor } from './Database';
+import { formatPlaceholders } from './formatPlaceholders';
 
 /** The order of the index `best_effort_by_rank`. Of equal efforts, the earliest ranks first. */
 const RANK_ORDER = 'score DESC, started_at_ms';
@@ -36,7 +37,7 @@ export async function insertBestEfforts(
   if (efforts.length === 0) return;
   await executor.runStatement(
     `INSERT INTO best_effort (session_id, category_id, value, score, machine_kind, started_at_ms)
-     VALUES ${efforts.map(() => '(?, ?, ?, ?, ?, ?)').join(', ')}`,
+     VALUES ${formatPlaceholders({ rowCount: efforts.length, columnCount: 6 })}`,
     efforts.flatMap((effort) => [
       session.id,
       getCategoryId(effort.category),
@@ -56,7 +57,7 @@ export async function listRecords(
   const categoryIds = listEffortCategories(machineKind).map(getCategoryId);
   // CROSS JOIN fixes the order of the loops, so that the planner scans neither table.
   const rows = await executor.getRows<RecordRow>(
-    `WITH category (id) AS (VALUES ${categoryIds.map(() => '(?)').join(', ')})
+    `WITH category (id) AS (VALUES ${formatPlaceholders({ rowCount: categoryIds.length, columnCount: 1 })})
      SELECT record.category_id, record.value, record.session_id, session.local_date
      FROM category
      CROSS JOIN best_effort AS record ON record.category_id = category.id AND record.session_id = (

@@ -1,6 +1,7 @@
 import type { DailyDataType, DailyHealth, DailyValue } from '../domain/health/dailyHealth';
 import type { DateRange } from '../domain/health/intervals';
 import type { SqlExecutor } from './Database';
+import { formatPlaceholders } from './formatPlaceholders';
 
 type DailyHealthRow = { localDate: string } & Record<DailyDataType, number | null>;
 
@@ -37,7 +38,7 @@ export async function upsertDailyValues(
   if (values.length === 0) return;
   await executor.runStatement(
     `INSERT OR REPLACE INTO daily_health (local_date, data_type, value)
-     VALUES ${values.map(() => '(?, ?, ?)').join(', ')}`,
+     VALUES ${formatPlaceholders({ rowCount: values.length, columnCount: 3 })}`,
     values.flatMap(({ localDate, value }) => [localDate, dataType, value]),
   );
 }

@@ -1,5 +1,6 @@
 import type { Sample, SampleCorrection, Session } from '../domain/session/types';
 import type { SqlExecutor, SqlValue } from './Database';
+import { formatPlaceholders } from './formatPlaceholders';
 
 export const SAMPLE_VALUE_COLUMNS = {
   speedKmh: 'speed_kmh',
@@ -19,7 +20,6 @@ type SampleRow = { t: number; timestamp_ms: number } & Record<ValueColumn, numbe
 const VALUE_FIELDS = Object.keys(SAMPLE_VALUE_COLUMNS) as ValueField[];
 const COLUMNS = ['t', 'timestamp_ms', ...Object.values(SAMPLE_VALUE_COLUMNS)];
 const COLUMN_LIST = COLUMNS.join(', ');
-const ROW_PLACEHOLDERS = `(?, ${COLUMNS.map(() => '?').join(', ')})`;
 
 /** 2,750 parameters a statement, of the 32,766 that SQLite allows. */
 const INSERT_BATCH_SIZE = 250;
@@ -39,7 +39,7 @@ export async function insertSamples(
     }
     await executor.runStatement(
       `INSERT INTO sample (session_id, ${COLUMN_LIST})
-       VALUES ${batch.map(() => ROW_PLACEHOLDERS).join(', ')}`,
+       VALUES ${formatPlaceholders({ rowCount: batch.length, columnCount: 1 + COLUMNS.length })}`,
       parameters,
     );
   }

@@ -1,13 +1,15 @@
 import type { MachineKind } from '../domain/machine';
 import type { Session } from '../domain/session/types';
+import { DAY_MS } from '../utils/durations';
 import type { SqlExecutor, SqlValue } from './Database';
+import { formatPlaceholders } from './formatPlaceholders';
 import { convertRowToSession, convertSessionToRow, type SessionRow } from './sessionRow';
 
 /** These never change. Assigning them would rewrite their indexes with every recorded second. */
 const INSERT_ONLY_COLUMNS = new Set(['id', 'machine_kind', 'started_at_ms', 'local_date']);
 
 /** Bounds the index range of an overlap check. */
-export const MAX_SESSION_SPAN_MS = 7 * 24 * 3_600_000;
+export const MAX_SESSION_SPAN_MS = 7 * DAY_MS;
 
 /** The sort key of the last session of a page. */
 export type SessionCursor = Pick<Session, 'startedAtMs' | 'id'>;
@@ -27,7 +29,8 @@ export async function upsertSession(executor: SqlExecutor, session: Session): Pr
     .filter((column) => !INSERT_ONLY_COLUMNS.has(column))
     .map((column) => `${column} = excluded.${column}`);
   await executor.runStatement(
-    `INSERT INTO session (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})
+    `INSERT INTO session (${columns.join(', ')})
+     VALUES ${formatPlaceholders({ rowCount: 1, columnCount: columns.length })}
      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
     Object.values(row) as SqlValue[],
   );

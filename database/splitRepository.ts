@@ -1,5 +1,6 @@
 import type { Split, SplitUnit } from '../domain/records/splits';
 import type { SqlExecutor } from './Database';
+import { formatPlaceholders } from './formatPlaceholders';
 
 export async function insertSplits(
   executor: SqlExecutor,
@@ -10,7 +11,7 @@ export async function insertSplits(
   if (splits.length === 0) return;
   await executor.runStatement(
     `INSERT INTO split (session_id, unit, end_distance_m, distance_m, duration_s)
-     VALUES ${splits.map(() => '(?, ?, ?, ?, ?)').join(', ')}`,
+     VALUES ${formatPlaceholders({ rowCount: splits.length, columnCount: 5 })}`,
     splits.flatMap((split) => [
       sessionId,
       unit,

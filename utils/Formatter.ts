@@ -7,7 +7,7 @@ import type { UnitSystem } from '../domain/profile';
 import type { InstantMetric } from '../domain/session/types';
 import { KG_PER_POUND, KM_PER_MILE, M_PER_MILE } from './units';
 
-export const ABSENT_VALUE = '--';
+const ABSENT_VALUE = '--';
 
 const MIN_PACE_SPEED_KMH = 0.5;
 const DATE_PATTERNS = { dayFirst: 'DD/MM/YYYY', monthFirst: 'MM/DD/YYYY', yearFirst: 'YYYY-MM-DD' };

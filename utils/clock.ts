@@ -26,3 +26,12 @@ export function awaitWithTimeout<T>(
     operation.finally(cancelTimer).then(resolve, reject);
   });
 }
+
+export function waitForDelay(clock: Clock, delayMs: number): Promise<void> {
+  return new Promise((resolve) => clock.setTimeout(resolve, delayMs));
+}
+
+/** A backward step of the clock counts as elapsed time, so it never makes old data look recent. */
+export function getElapsedMs(sinceMs: number, timeMs: number): number {
+  return Math.abs(timeMs - sinceMs);
+}

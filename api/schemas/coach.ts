@@ -75,7 +75,7 @@ export const coachRequestSchema = z
   });
 export type CoachRequest = z.infer<typeof coachRequestSchema>;
 
-export const chatMessageSchema = z.object({
+const chatMessageSchema = z.object({
   id: z.string(),
   role: z.enum(['user', 'coach']),
   kind: z.enum(MESSAGE_KINDS),

@@ -10,7 +10,7 @@ export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
   .refine((text) => text >= '1970' && text < '3000', 'must be in the years 1970 to 2999');
 
-export const videoSchema = z.object({
+const videoSchema = z.object({
   id: z.string(),
   title: z.string(),
   coach: z.string(),

@@ -1,6 +1,6 @@
 import type { ResistanceFormat } from '../../domain/device';
 import type { CommandResult, MachineCommand, MachineEvent } from '../../domain/machine';
-import type { CancelTimer, Clock } from '../../utils/clock';
+import { type CancelTimer, type Clock, getElapsedMs } from '../../utils/clock';
 import { TaskQueue } from '../../utils/TaskQueue';
 import type { BleConnection } from '../BleTransport';
 import { CONTROL_POINT } from '../characteristics';
@@ -77,7 +77,7 @@ export class ControlPoint {
     const requestedAtMs = clock.getTimeMs();
     const isCancelled = (): boolean =>
       this.haltCount !== haltCount ||
-      Math.abs(clock.getTimeMs() - requestedAtMs) > MAX_WRITE_DELAY_MS;
+      getElapsedMs(requestedAtMs, clock.getTimeMs()) > MAX_WRITE_DELAY_MS;
     return this.queue.runTask(() => this.runCommand(bytes, isCancelled));
   }
 

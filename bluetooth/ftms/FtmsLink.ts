@@ -4,7 +4,7 @@ import type {
   MachineCommand,
   MachineKind,
 } from '../../domain/machine';
-import type { CancelTimer } from '../../utils/clock';
+import { type CancelTimer, getElapsedMs } from '../../utils/clock';
 import { BaseMachineLink } from '../BaseMachineLink';
 import type { BleConnection } from '../BleTransport';
 import { MACHINE_STATUS, RUNNING_SPEED_CADENCE } from '../characteristics';
@@ -93,7 +93,7 @@ export class FtmsLink extends BaseMachineLink {
     const event = decodeMachineStatus(bytes);
     if (!event) return;
     // The app's own wake commands must not pause or resume a session as the console's keys do.
-    const sinceWakeMs = Math.abs(this.options.clock.getTimeMs() - this.wakeEndedAtMs);
+    const sinceWakeMs = getElapsedMs(this.wakeEndedAtMs, this.options.clock.getTimeMs());
     const isCausedByWake = this.isWaking || sinceWakeMs < WAKE_STATUS_TIMEOUT_MS;
     if (isCausedByWake && (event.type === 'started' || event.type === 'stopped')) return;
 

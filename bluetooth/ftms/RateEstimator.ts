@@ -1,5 +1,6 @@
 import type { MachineKind, MachineReading } from '../../domain/machine';
 import { hasMovementMetric } from '../../domain/session/metrics';
+import { getElapsedMs } from '../../utils/clock';
 import { PLAUSIBLE_BOUNDS } from '../plausibleValues';
 
 /** A counter has a resolution of 1 m or 1 step, so a shorter interval gives an erratic rate. */
@@ -77,6 +78,6 @@ export class RateEstimator {
   }
 
   private isAtStandstill(nowMs: number): boolean {
-    return !this.lastChange || Math.abs(nowMs - this.lastChange.timeMs) > STANDSTILL_TIMEOUT_MS;
+    return !this.lastChange || getElapsedMs(this.lastChange.timeMs, nowMs) > STANDSTILL_TIMEOUT_MS;
   }
 }

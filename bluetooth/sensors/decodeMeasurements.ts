@@ -1,3 +1,4 @@
+import { KMH_PER_M_PER_S } from '../../utils/units';
 import { type IntegerType, isBitSet, readInteger, INT16, UINT8, UINT16, UINT32 } from '../bytes';
 import { HEART_RATE_BOUNDS, isWithinBounds } from '../plausibleValues';
 
@@ -74,7 +75,7 @@ export function decodeRunningSpeedCadence(bytes: Uint8Array): RunningMeasurement
   const flags = bytes[0] ?? 0;
   const measurement: RunningMeasurement = { cadence: bytes[3] };
   const rawSpeed = readInteger(bytes, 1, UINT16); // 1/256 m/s
-  if (rawSpeed !== undefined) measurement.speedKmh = (rawSpeed / 256) * 3.6;
+  if (rawSpeed !== undefined) measurement.speedKmh = (rawSpeed / 256) * KMH_PER_M_PER_S;
   const distanceOffset = isBitSet(flags, 0) ? 6 : 4; // Stride Length precedes the distance.
   const distanceDm = isBitSet(flags, 1) ? readInteger(bytes, distanceOffset, UINT32) : undefined;
   if (distanceDm !== undefined) measurement.distanceM = distanceDm / 10;

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-import { DAY_MS } from '../../server/src/durations';
 import type { CatalogVideo } from '../../server/src/videos/videoRepository';
+import { DAY_MS } from '../../utils/durations';
 
 export const SAMPLE_MEDIA_DIRECTORY = path.join(__dirname, 'media');
 

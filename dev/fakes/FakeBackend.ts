@@ -2,7 +2,7 @@ import type { Fetch } from '../../api/httpClient';
 import type { ApiErrorCode } from '../../api/schemas/errors';
 import { profileSchema } from '../../api/schemas/profile';
 import type { Profile } from '../../domain/profile';
-import type { Clock } from '../../utils/clock';
+import { type Clock, waitForDelay } from '../../utils/clock';
 
 export const FAKE_BACKEND_URL = 'https://backend.invalid';
 
@@ -61,7 +61,7 @@ export class FakeBackend {
   readonly fetch: Fetch = async (url, init) => {
     if (this.mode === 'offline') throw new TypeError('Network request failed');
     if (this.mode === 'slow') {
-      await new Promise<void>((resolve) => this.clock.setTimeout(resolve, SLOW_REPLY_DELAY_MS));
+      await waitForDelay(this.clock, SLOW_REPLY_DELAY_MS);
     }
     const { pathname, searchParams } = new URL(url);
     const body: unknown = typeof init.body === 'string' ? JSON.parse(init.body) : undefined;

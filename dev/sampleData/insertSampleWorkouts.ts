@@ -7,6 +7,7 @@ import type { Profile } from '../../domain/profile';
 import { calculateSessionTotals } from '../../domain/session/totals';
 import type { Sample, Session } from '../../domain/session/types';
 import { getLocalDate, getUtcOffsetMin } from '../../utils/dates';
+import { KMH_PER_M_PER_S } from '../../utils/units';
 import { createRandom, type GetRandom } from './createRandom';
 import { WORKOUT_PLANS, type WorkoutPlan } from './workoutPlans';
 
@@ -107,7 +108,7 @@ function buildWorkout(
     noise = 0.85 * noise + getRandom(-0.15, 0.15);
     hr += (profile.maxHr * (0.53 + 0.4 * effort + 0.05 * noise) + t / 400 - hr) / 30;
     const metrics = plan.getMetrics(effort, noise);
-    distanceM += (metrics.speedKmh ?? 0) / 3.6;
+    distanceM += (metrics.speedKmh ?? 0) / KMH_PER_M_PER_S;
     return {
       t,
       timestampMs: startedAtMs + (t + 1) * 1000,

@@ -3,6 +3,7 @@ import type { HealthConnectRecord } from 'react-native-health-connect';
 
 import type { DailyDataType, DailyValue } from '../../domain/health/dailyHealth';
 import { formatInterval } from '../../platform/healthConnectRecords';
+import { MINUTE_MS } from '../../utils/durations';
 import { roundToDigits } from '../../utils/numbers';
 import { createRandom } from './createRandom';
 
@@ -33,7 +34,7 @@ export function buildSampleDays(dates: readonly string[]): SampleDay[] {
 export function buildWatchRecords(day: SampleDay, nowMs: number): HealthConnectRecord[] {
   const wakeTimeMs = Math.min(moment(day.localDate).hour(7).valueOf(), nowMs - 1);
   const time = new Date(wakeTimeMs).toISOString();
-  const night = formatInterval({ startMs: wakeTimeMs - day.sleep * 60_000, endMs: wakeTimeMs });
+  const night = formatInterval({ startMs: wakeTimeMs - day.sleep * MINUTE_MS, endMs: wakeTimeMs });
   const daytime = formatInterval({
     startMs: wakeTimeMs,
     endMs: Math.min(moment(day.localDate).hour(18).valueOf(), nowMs),

@@ -1,6 +1,7 @@
 import type { MachineKind } from '../../domain/machine';
 import type { MetricValues } from '../../domain/session/types';
 import { roundToDigits } from '../../utils/numbers';
+import { KMH_PER_M_PER_S } from '../../utils/units';
 
 export interface WorkoutPlan {
   machineKind: MachineKind;
@@ -39,7 +40,7 @@ const ROWER: typeof BIKE = {
     const speedKmh = roundToDigits(10.2 + 4 * effort + 0.4 * noise, 2);
     return {
       speedKmh,
-      powerW: Math.round(2.8 * (speedKmh / 3.6) ** 3),
+      powerW: Math.round(2.8 * (speedKmh / KMH_PER_M_PER_S) ** 3),
       cadence: Math.round(18 + 11 * effort + 2 * noise),
     };
   },

@@ -1,3 +1,4 @@
+import { calculateSum } from '../../utils/statistics';
 import { AUTO_PAUSE_DELAY_MS } from '../session/limits';
 import { hasMovementMetric, isMoving } from '../session/metrics';
 import type { TimelinePoint } from './types';
@@ -37,8 +38,7 @@ export function listActiveSeconds(
 
   const durationS = Math.round(timerDurationS);
   const spanS = Math.max(lastPointSecond, durationS);
-  const unmarkedSurplusS =
-    spanS - durationS - pauses.reduce((sum, pause) => sum + getLength(pause), 0);
+  const unmarkedSurplusS = spanS - durationS - calculateSum(pauses.map(getLength));
   const unmarkedPauses =
     unmarkedSurplusS > ROUNDING_TOLERANCE_S
       ? [

@@ -1,3 +1,4 @@
+import { KMH_PER_M_PER_S } from '../../utils/units';
 import { SAMPLE_INTERVAL_MS } from '../session/limits';
 import type { Sample, Session } from '../session/types';
 
@@ -33,7 +34,10 @@ export function buildExportTimeline(session: Session, samples: readonly Sample[]
     points.push({
       sample,
       timeMs,
-      speedMPerS: sample.speedKmh === undefined ? undefined : (sample.speedKmh / 3.6) * speedFactor,
+      speedMPerS:
+        sample.speedKmh === undefined
+          ? undefined
+          : (sample.speedKmh / KMH_PER_M_PER_S) * speedFactor,
       pausedAtMs: timeMs > nextTimeMs ? previousTimeMs : undefined,
     });
     previousTimeMs = timeMs;
@@ -53,7 +57,7 @@ function calculateSpeedFactor(samples: readonly Sample[]): number {
     if (distanceM === undefined) continue;
     if (speedKmh !== undefined) {
       countedM += distanceM - previousDistanceM;
-      integratedM += speedKmh / 3.6;
+      integratedM += speedKmh / KMH_PER_M_PER_S;
     }
     previousDistanceM = distanceM;
   }

@@ -1,3 +1,4 @@
+import { KMH_PER_M_PER_S } from '../../utils/units';
 import type { MachineKind } from '../machine';
 import { INSTANT_METRICS, type InstantMetric, type Sample } from '../session/types';
 import { getCadencePerCycle } from './cycles';
@@ -77,5 +78,5 @@ function calculateSpeedKmh(distancesM: readonly number[], t: number): number {
   const startIndex = Math.max(-1, t - SPEED_WINDOW_RADIUS_S);
   const endIndex = Math.min(distancesM.length - 1, t + SPEED_WINDOW_RADIUS_S);
   const increaseM = (distancesM[endIndex] ?? 0) - (distancesM[startIndex] ?? 0);
-  return (increaseM / (endIndex - startIndex)) * 3.6;
+  return (increaseM / (endIndex - startIndex)) * KMH_PER_M_PER_S;
 }

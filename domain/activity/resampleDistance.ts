@@ -1,7 +1,8 @@
+import { KMH_PER_M_PER_S } from '../../utils/units';
 import type { Timeline } from './types';
 
 /** The largest possible increase of a distance counter: a coarse step, plus 120 km/h. */
-const MAX_INCREASE = { baseM: 200, speedMPerS: 120 / 3.6 };
+const MAX_INCREASE = { baseM: 200, speedMPerS: 120 / KMH_PER_M_PER_S };
 /** Points that stop further than this from either end do not cover the whole distance. */
 const MAX_UNCOVERED_DURATION_S = 60;
 

@@ -1,9 +1,10 @@
+import { HOUR_MS } from '../../utils/durations';
 import { FILE_LIMITS, validateActivityDuration } from '../fileLimits';
 import { FileRejectedError } from '../FileRejectedError';
 import { listActiveSeconds } from './activeSeconds';
 import type { Activity, ActivityPoint, Timeline, TimelinePoint } from './types';
 
-const MAX_DURATION_MS = FILE_LIMITS.activityDurationH * 3_600_000;
+const MAX_DURATION_MS = FILE_LIMITS.activityDurationH * HOUR_MS;
 /** With one point a minute, the points can end this long before the timer. */
 const MAX_POINT_INTERVAL_MS = 60_000;
 

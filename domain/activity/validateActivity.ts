@@ -1,10 +1,11 @@
+import { DAY_MS } from '../../utils/durations';
 import { FileRejectedError } from '../FileRejectedError';
 import type { Activity, Timeline } from './types';
 
 /** A device whose clock was never set counts from 1970 or 1989. */
 const MIN_START_TIME_MS = Date.UTC(2000, 0, 1);
 /** Some apps write local time as UTC, which can be up to 14 hours ahead. */
-const MAX_CLOCK_LEAD_MS = 24 * 3_600_000;
+const MAX_CLOCK_LEAD_MS = DAY_MS;
 /** Several times what an athlete achieves, so that only a corrupt total exceeds them. */
 const MAX_TOTAL_PER_SECOND = { distanceM: 100, kcal: 5 };
 /** A console's first counter step can fall into a workout of a few seconds. */

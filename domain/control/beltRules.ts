@@ -1,7 +1,7 @@
+import { getElapsedMs } from '../../utils/clock';
 import { roundToDigits } from '../../utils/numbers';
 import type { SpeedUnit } from '../device';
 import type { ValueRange } from '../machine';
-import { getElapsedMs } from './elapsedTime';
 import { KMH_PER_SPEED_UNIT } from './settings';
 import { NOISE_TOLERANCE, type SettingReport } from './settingState';
 import { floorToRange } from './valueRange';

@@ -1,4 +1,4 @@
-import { getElapsedMs } from './elapsedTime';
+import { getElapsedMs } from '../../utils/clock';
 
 const STATUS_WINDOW_MS = 2000;
 const SPEED_WINDOW_MS = 15_000;

@@ -1,4 +1,4 @@
-import { getElapsedMs } from './elapsedTime';
+import { getElapsedMs } from '../../utils/clock';
 
 /** A measured speed or incline can vary by 0.1 with no change of its target. */
 export const NOISE_TOLERANCE = 0.15;

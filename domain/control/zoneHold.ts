@@ -1,3 +1,4 @@
+import { calculateMean } from '../../utils/statistics';
 import type { HeartRateZoneBounds } from '../heartRateZones';
 import type { ValueRange } from '../machine';
 import { isMoving } from '../session/metrics';
@@ -83,6 +84,5 @@ function getLoadStep(setting: LoadSetting, { min, max }: ValueRange): number {
 
 function calculateMeanHr(samples: readonly MetricValues[]): number | undefined {
   const heartRates = samples.flatMap(({ hr }) => hr ?? []);
-  if (heartRates.length === 0) return undefined;
-  return heartRates.reduce((sum, hr) => sum + hr, 0) / heartRates.length;
+  return heartRates.length === 0 ? undefined : calculateMean(heartRates);
 }

@@ -1,4 +1,6 @@
 import { addDays } from '../../utils/dates';
+import { MINUTE_MS } from '../../utils/durations';
+import { calculateMean, calculateSum } from '../../utils/statistics';
 import type { HealthDay } from './healthDays';
 import {
   clipIntervals,
@@ -7,7 +9,6 @@ import {
   type DateRange,
   type TimeInterval,
 } from './intervals';
-import { calculateMean, calculateSum } from './statistics';
 
 export const DAILY_DATA_TYPES = ['steps', 'distance', 'sleep', 'hrv', 'restingHr'] as const;
 export type DailyDataType = (typeof DAILY_DATA_TYPES)[number];
@@ -84,7 +85,7 @@ export function calculateDailyMeans(
 }
 
 function getDurationMin({ startMs, endMs }: TimeInterval): number {
-  return (endMs - startMs) / 60_000;
+  return (endMs - startMs) / MINUTE_MS;
 }
 
 /** Leaves out a day without a value. */

@@ -1,3 +1,4 @@
+import { calculateSum } from '../../utils/statistics';
 import { getSegmentEffort } from './targets';
 import type { Effort, Program, Segment } from './types';
 
@@ -8,11 +9,11 @@ export function sumOverSegments(
   { blocks }: ProgramBlocks,
   getValue: (segment: Segment) => number,
 ): number {
-  return blocks
-    .flatMap(({ repeatCount, segments }) =>
+  return calculateSum(
+    blocks.flatMap(({ repeatCount, segments }) =>
       segments.map((segment) => repeatCount * getValue(segment)),
-    )
-    .reduce((sum, value) => sum + value, 0);
+    ),
+  );
 }
 
 export function getProgramDurationS(program: ProgramBlocks): number {

@@ -1,6 +1,6 @@
+import { calculateSum } from '../../utils/statistics';
 import type { DailyHealth } from '../health/dailyHealth';
 import { isDateInRange, type DateRange } from '../health/intervals';
-import { calculateSum } from '../health/statistics';
 import { listBarPeriods, shiftPeriod, type Period } from './periods';
 
 export const PROGRESS_METRICS = [

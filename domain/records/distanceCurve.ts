@@ -1,4 +1,5 @@
-import { calculateMean, calculateSum } from '../health/statistics';
+import { calculateMean, calculateSum } from '../../utils/statistics';
+import { KMH_PER_M_PER_S } from '../../utils/units';
 import type { EffortSample } from './types';
 
 /** Element n is the distance in metres after n seconds. It starts at 0 and never decreases. */
@@ -54,7 +55,9 @@ function listSpeedsMPerS(samples: readonly EffortSample[]): number[] {
   const speedsMPerS: number[] = [];
   let totalM = 0;
   for (const { speedKmh, distanceM = 0 } of samples) {
-    speedsMPerS.push(speedKmh === undefined ? (speedsMPerS.at(-1) ?? 0) : speedKmh / 3.6);
+    speedsMPerS.push(
+      speedKmh === undefined ? (speedsMPerS.at(-1) ?? 0) : speedKmh / KMH_PER_M_PER_S,
+    );
     totalM = Math.max(totalM, distanceM);
   }
   const isSpeedUsable = totalM <= MAX_COUNTER_RATIO * calculateSum(speedsMPerS);

@@ -1,4 +1,4 @@
-import { M_PER_MILE } from '../../utils/units';
+import { KMH_PER_M_PER_S, M_PER_MILE } from '../../utils/units';
 import type { MachineKind } from '../machine';
 import type { UnitSystem } from '../profile';
 import { DISTANCE_TOLERANCE_M, interpolateTimeS, type DistanceCurve } from './distanceCurve';
@@ -30,7 +30,7 @@ export function listSplitUnits(machineKind: MachineKind): SplitUnit[] {
 }
 
 export function getSplitSpeedKmh({ distanceM, durationS }: Split): number {
-  return (3.6 * distanceM) / durationS;
+  return (KMH_PER_M_PER_S * distanceM) / durationS;
 }
 
 /** The last split holds the remainder. A session that is shorter than one `unit` has no splits. */

@@ -1,5 +1,5 @@
+import { calculateMean, calculateStandardDeviation } from '../../utils/statistics';
 import type { DailyHealth } from '../health/dailyHealth';
-import { calculateMean, calculateStandardDeviation } from '../health/statistics';
 import type { InputDeviation, RecoveryInput } from './recoveryScore';
 
 export const BASELINE_DAY_COUNT = 30;

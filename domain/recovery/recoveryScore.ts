@@ -1,5 +1,5 @@
 import { clampNumber } from '../../utils/numbers';
-import { calculateMean, calculateSum } from '../health/statistics';
+import { calculateMean, calculateSum } from '../../utils/statistics';
 
 export const RECOVERY_INPUTS = ['hrv', 'restingHr', 'sleep'] as const;
 export type RecoveryInput = (typeof RECOVERY_INPUTS)[number];

@@ -1,4 +1,4 @@
-import { calculateSum } from '../health/statistics';
+import { calculateSum } from '../../utils/statistics';
 import type { ZoneDurationsS } from '../session/types';
 
 export const MAX_STRAIN = 21;
@@ -8,7 +8,7 @@ const LOAD_SCALE = 20;
 const MAX_LOAD = 600;
 
 /** The sum of zone number × minutes in that zone. */
-export function calculateTrainingLoad(zoneDurationsS: ZoneDurationsS): number {
+function calculateTrainingLoad(zoneDurationsS: ZoneDurationsS): number {
   return calculateSum(zoneDurationsS.map((durationS, index) => ((index + 1) * durationS) / 60));
 }
 

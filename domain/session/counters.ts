@@ -1,3 +1,4 @@
+import { KMH_PER_M_PER_S } from '../../utils/units';
 import type { MachineKind, MachineReading } from '../machine';
 
 const COUNTER_NAMES = [
@@ -78,7 +79,7 @@ function getMaxIncrease(name: CounterName, machineKind: MachineKind, elapsedS: n
   switch (name) {
     case 'distanceM': {
       const maxSpeedKmh = machineKind === 'bike' ? 120 : 30;
-      return 200 + (maxSpeedKmh * elapsedS) / 3.6;
+      return 200 + (maxSpeedKmh * elapsedS) / KMH_PER_M_PER_S;
     }
     case 'kcal':
       return 5 + elapsedS;

@@ -1,3 +1,4 @@
+import { KMH_PER_M_PER_S } from '../../utils/units';
 import type { SpeedUnit } from '../device';
 import { createRecordingState, type RecordingState, type SessionDetails } from './recordingState';
 import { addSample } from './sampling';
@@ -40,6 +41,6 @@ function applyStoredTotals(accumulator: TotalsAccumulator, session: Session): To
     movingDurationS:
       avgSpeedKmh === undefined
         ? accumulator.movingDurationS
-        : Math.round((distanceM * 3.6) / avgSpeedKmh),
+        : Math.round((distanceM * KMH_PER_M_PER_S) / avgSpeedKmh),
   };
 }

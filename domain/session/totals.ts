@@ -1,4 +1,5 @@
 import { clampNumber, roundToDigits } from '../../utils/numbers';
+import { KMH_PER_M_PER_S } from '../../utils/units';
 import { getHeartRateZone } from '../heartRateZones';
 import { estimateKcalPerSecond } from './calories';
 import { hasMovementMetric, HOLD_DURATION_MS, isMoving } from './metrics';
@@ -69,7 +70,7 @@ export function accumulateSample(
   const isMovingSecond = hasMovementMetric(sample) ? isMoving(sample) : distanceIncreaseM > 0;
   const movingS = isMovingSecond ? 1 + countSilentMovingSeconds(accumulator, sample) : 0;
   const isSilent = !isMovingSecond && !hasMovementMetric(sample);
-  const speedMPerS = speedKmh === undefined ? distanceIncreaseM : speedKmh / 3.6;
+  const speedMPerS = speedKmh === undefined ? distanceIncreaseM : speedKmh / KMH_PER_M_PER_S;
   return {
     sampleCount: accumulator.sampleCount + 1,
     lastSample: sample,
@@ -99,7 +100,9 @@ export function getAccumulatedTotals(
     distanceM,
     kcal: reportedTotals.kcal ?? accumulator.estimatedKcal,
     avgSpeedKmh:
-      distanceM > 0 && movingDurationS > 0 ? (distanceM * 3.6) / movingDurationS : undefined,
+      distanceM > 0 && movingDurationS > 0
+        ? (distanceM * KMH_PER_M_PER_S) / movingDurationS
+        : undefined,
     avgPowerW: getMean(accumulator.powerW),
     avgCadence: getMean(accumulator.cadence),
     avgHr: meanHr === undefined ? undefined : Math.round(meanHr),
@@ -138,7 +141,7 @@ function countSilentMovingSeconds(accumulator: TotalsAccumulator, nextSample: Sa
   if (silentDurationS === 0 || estimatedDistanceM === 0) return 0;
   const speedMPerS = Math.max(
     estimatedDistanceM / movingDurationS,
-    (nextSample.speedKmh ?? 0) / 3.6,
+    (nextSample.speedKmh ?? 0) / KMH_PER_M_PER_S,
   );
   const durationS = Math.round(getDistanceIncreaseM(lastSample, nextSample) / speedMPerS);
   // The first seconds of the silence had held values, and are counted already.

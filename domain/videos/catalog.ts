@@ -1,4 +1,6 @@
-const NEW_RELEASE_AGE_MS = 30 * 24 * 3_600_000;
+import { DAY_MS } from '../../utils/durations';
+
+const NEW_RELEASE_AGE_MS = 30 * DAY_MS;
 
 interface CatalogEntry {
   category: string;

@@ -4,6 +4,7 @@ import type { Activity, ActivityPoint, TimeInterval } from '../../domain/activit
 import { validateActivityCount } from '../../domain/fileLimits';
 import { FileRejectedError } from '../../domain/FileRejectedError';
 import type { MachineKind } from '../../domain/machine';
+import { MINUTE_MS } from '../../utils/durations';
 import { convertSpeedToKmh, sumTotals } from '../optionalNumbers';
 import { FIT_SIGNATURE } from './FitWriter';
 import { SPORT_BY_MACHINE_KIND } from './profile';
@@ -150,7 +151,7 @@ function readUtcOffsetMin({ activity }: Partial<ParsedFit>): number | undefined 
   const utcTimeMs = readTimeMs(activity?.timestamp);
   if (localTimeMs === undefined || utcTimeMs === undefined) return undefined;
   const offsetMin =
-    Math.round((localTimeMs - utcTimeMs) / 60_000 / UTC_OFFSET.stepMin) * UTC_OFFSET.stepMin;
+    Math.round((localTimeMs - utcTimeMs) / MINUTE_MS / UTC_OFFSET.stepMin) * UTC_OFFSET.stepMin;
   return Math.abs(offsetMin) <= UTC_OFFSET.maxMin ? offsetMin : undefined;
 }
 

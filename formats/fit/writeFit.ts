@@ -7,6 +7,7 @@ import {
 import { SAMPLE_INTERVAL_MS } from '../../domain/session/limits';
 import type { Sample, Session } from '../../domain/session/types';
 import { runInBatches, type ReportProgress } from '../../utils/progress';
+import { KMH_PER_M_PER_S } from '../../utils/units';
 import { divideOptional } from '../optionalNumbers';
 import { FitWriter } from './FitWriter';
 import {
@@ -107,7 +108,7 @@ function writeSummaries(
     avgHr,
     maxHr,
     avgPowerW,
-    avgSpeedMPerS: divideOptional(session.avgSpeedKmh, 3.6),
+    avgSpeedMPerS: divideOptional(session.avgSpeedKmh, KMH_PER_M_PER_S),
     avgCadence: avgCadence?.whole,
     avgFractionalCadence: avgCadence?.fraction,
     cycleCount: cycleCount?.whole,

@@ -4,6 +4,7 @@ import type { MachineKind } from '../../domain/machine';
 import type { Sample, Session } from '../../domain/session/types';
 import { clampNumber, roundToDigits } from '../../utils/numbers';
 import { runInBatches, type ReportProgress } from '../../utils/progress';
+import { KMH_PER_M_PER_S } from '../../utils/units';
 import { createTimeFormatter } from '../createTimeFormatter';
 import { divideOptional } from '../optionalNumbers';
 import { escapeXml } from '../xml/escapeXml';
@@ -70,7 +71,7 @@ export async function writeTcx(
     wrapMarkup('TriggerMethod', 'Manual'),
     wrapMarkup('Track', trackLines.join('\n')),
     wrapExtensions('ns3:LX', [
-      buildNumber('ns3:AvgSpeed', divideOptional(session.avgSpeedKmh, 3.6), DOUBLE),
+      buildNumber('ns3:AvgSpeed', divideOptional(session.avgSpeedKmh, KMH_PER_M_PER_S), DOUBLE),
       buildNumber('ns3:AvgRunCadence', avgCadence.runCadence, CADENCE),
       buildNumber('ns3:AvgWatts', session.avgPowerW, UNSIGNED_SHORT),
     ]),

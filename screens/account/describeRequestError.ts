@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { ApiError, hasErrorCode, NetworkError } from '../../api/errors';
+import { MINUTE_MS } from '../../utils/durations';
 
 const EXPLAINED_CODES = [
   'invalidCode',
@@ -13,7 +14,7 @@ const EXPLAINED_CODES = [
 export function describeRequestError(t: TFunction, error: Error, nowMs: number): string {
   if (error instanceof NetworkError) return t('account.errors.network');
   if (error instanceof ApiError && error.reply?.retryAt !== undefined) {
-    const waitMin = Math.ceil((Date.parse(error.reply.retryAt) - nowMs) / 60_000);
+    const waitMin = Math.ceil((Date.parse(error.reply.retryAt) - nowMs) / MINUTE_MS);
     return waitMin > 60
       ? t('account.errors.rateLimitedHours', { count: Math.ceil(waitMin / 60) })
       : t('account.errors.rateLimited', { count: Math.max(1, waitMin) });

@@ -11,6 +11,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { findMealPlanAllergens } from '../../domain/coach/replyAllergens';
 import { removeMarkup } from '../../domain/coach/replyText';
 import { useFormatter } from '../../hooks/useFormatter';
+import { calculateSum } from '../../utils/statistics';
 import { formatAllergens } from './formatAllergens';
 
 interface MealPlanReplyProps {
@@ -38,7 +39,7 @@ export function MealPlanReply({ mealPlan, allergies }: MealPlanReplyProps): Reac
     return <Banner tone="danger" icon="warning" title={t('mealPlan.hidden')} message={message} />;
   }
 
-  const totalKcal = mealPlan.meals.reduce((sum, { kcal }) => sum + kcal, 0);
+  const totalKcal = calculateSum(mealPlan.meals.map(({ kcal }) => kcal));
   return (
     <View style={styles.reply}>
       <Card>

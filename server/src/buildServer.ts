@@ -2,11 +2,11 @@ import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyError } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
+import { MINUTE_MS } from '../../utils/durations';
 import { registerAccountRoutes, registerSignInRoutes } from './auth/authRoutes';
 import { requireBearerToken } from './auth/requireBearerToken';
 import { registerCoachRoutes } from './coach/coachRoutes';
 import { deleteExpiredRows } from './database/deleteExpiredRows';
-import { MINUTE_MS } from './durations';
 import { ApiError } from './http/ApiError';
 import type { ApiServer } from './http/ApiServer';
 import { createLoggerOptions, RequestLogController } from './http/logging';

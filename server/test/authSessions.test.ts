@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { tokenPairSchema } from '../../api/schemas/auth';
+import { DAY_MS, MINUTE_MS } from '../../utils/durations';
 import { findOrCreateSocialAccount } from '../src/auth/accounts';
 import * as tables from '../src/database/tables';
-import { DAY_MS, MINUTE_MS } from '../src/durations';
 import { replaceCatalog } from '../src/videos/videoRepository';
 import { postMessage } from './support/coachRequests';
 import { createSignedInServer, type SendRequest } from './support/createTestServer';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { HOUR_MS, MINUTE_MS } from '../src/durations';
+import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
 import { fetchRemainingCount, fetchReply, postMessage } from './support/coachRequests';
 import { createSignedInServer } from './support/createTestServer';
 import { assertError, sendInParallel } from './support/responses';

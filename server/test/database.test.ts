@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createTemporaryDatabase, dropTemporaryDatabase } from '../../dev/server/databases';
+import { DAY_MS, MINUTE_MS } from '../../utils/durations';
 import { deleteExpiredRows } from '../src/database/deleteExpiredRows';
 import { openDatabase } from '../src/database/openDatabase';
-import { DAY_MS, MINUTE_MS } from '../src/durations';
 import { registerCleanup } from './support/cleanup';
 import { postMessage } from './support/coachRequests';
 import { createSignedInServer, createTestServer } from './support/createTestServer';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { MINUTE_MS } from '../src/durations';
+import { MINUTE_MS } from '../../utils/durations';
 import { createTestServer } from './support/createTestServer';
 import { EMAIL } from './support/fixtures';
 import { assertError, sendInParallel } from './support/responses';

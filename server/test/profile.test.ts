@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY_MS } from '../src/durations';
+import { DAY_MS } from '../../utils/durations';
 import { createSignedInServer } from './support/createTestServer';
 import { DIETARY_PROFILE, PROFILE } from './support/fixtures';
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import type { FastifyInstance } from 'fastify';
 
-import { MINUTE_MS } from '../src/durations';
+import { MINUTE_MS } from '../../utils/durations';
 import { getClientSubject } from '../src/http/rateLimits';
 import { createTestServer } from './support/createTestServer';
 import { EMAIL } from './support/fixtures';

@@ -5,8 +5,8 @@ import { test } from 'node:test';
 import { SignJWT, type JWTPayload } from 'jose';
 
 import { nonceReplySchema, signInReplySchema, type SocialProvider } from '../../api/schemas/auth';
+import { MINUTE_MS } from '../../utils/durations';
 import { createIdentityVerifier } from '../src/auth/identityVerifiers';
-import { MINUTE_MS } from '../src/durations';
 import { createTestServer } from './support/createTestServer';
 import { START_TIME_MS } from './support/fixtures';
 import { assertError } from './support/responses';

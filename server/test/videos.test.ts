@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { videosReplySchema } from '../../api/schemas/videos';
-import { HOUR_MS, MINUTE_MS } from '../src/durations';
+import { HOUR_MS, MINUTE_MS } from '../../utils/durations';
 import { createSignedMediaPath } from '../src/videos/mediaUrls';
 import { replaceCatalog } from '../src/videos/videoRepository';
 import { createMediaDirectory } from './support/createMediaDirectory';

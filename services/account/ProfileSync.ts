@@ -5,8 +5,9 @@ import { fetchProfile, putProfile } from '../../api/accountApi';
 import type { BackendClient } from '../../api/httpClient';
 import { profileSchema } from '../../api/schemas/profile';
 import type { Profile } from '../../domain/profile';
-import type { CancelTimer, Clock } from '../../utils/clock';
+import type { Clock } from '../../utils/clock';
 import { TaskQueue } from '../../utils/TaskQueue';
+import { Timer } from '../../utils/Timer';
 import type { AccountStorage } from './AccountStorage';
 
 const STORAGE_KEY = 'profile';
@@ -37,11 +38,13 @@ export class ProfileSync {
     hasSyncFailed: false,
   }));
   private readonly queue = new TaskQueue();
+  private readonly retryTimer: Timer;
   private unsentChanges: Partial<Profile> = {};
-  private cancelRetry?: CancelTimer;
   private isDisposed = false;
 
-  constructor(private readonly options: ProfileSyncOptions) {}
+  constructor(private readonly options: ProfileSyncOptions) {
+    this.retryTimer = new Timer(options.clock);
+  }
 
   async loadStoredProfile(): Promise<void> {
     const stored = await this.options.accountStorage.readValue(STORAGE_KEY, storedProfileSchema);
@@ -70,24 +73,21 @@ export class ProfileSync {
   /** Never rejects: a failure sets `hasSyncFailed` and schedules a retry. */
   syncProfile(): Promise<void> {
     return this.queue.runTask(async () => {
-      this.cancelRetry?.();
+      this.retryTimer.clearTimeout();
       if (this.isDisposed) return;
       this.store.setState({ hasSyncFailed: false });
       try {
         await this.exchangeProfile();
       } catch {
         this.store.setState({ hasSyncFailed: true });
-        this.cancelRetry = this.options.clock.setTimeout(
-          () => void this.syncProfile(),
-          RETRY_DELAY_MS,
-        );
+        this.retryTimer.setTimeout(() => void this.syncProfile(), RETRY_DELAY_MS);
       }
     });
   }
 
   dispose(): void {
     this.isDisposed = true;
-    this.cancelRetry?.();
+    this.retryTimer.dispose();
   }
 
   private async saveEdit(profile: Profile, changes: Partial<Profile>): Promise<void> {

@@ -1,7 +1,6 @@
 import { hasControllableBelt } from '../../domain/control/availability';
-import { getElapsedMs } from '../../domain/control/elapsedTime';
 import type { CommandResult } from '../../domain/machine';
-import type { CancelTimer } from '../../utils/clock';
+import { type CancelTimer, getElapsedMs } from '../../utils/clock';
 import { Emitter } from '../../utils/Emitter';
 import { StartCountdown } from './StartCountdown';
 import type { StartSpeedCorrection } from './StartSpeedCorrection';

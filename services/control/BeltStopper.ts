@@ -1,10 +1,10 @@
 import { hasControllableBelt } from '../../domain/control/availability';
-import { getElapsedMs } from '../../domain/control/elapsedTime';
 import {
   getSteadyDurationMs,
   NOISE_TOLERANCE,
   type SettingReport,
 } from '../../domain/control/settingState';
+import { getElapsedMs } from '../../utils/clock';
 import { START_TIMEOUT_MS } from './BeltStarter';
 import type { ControlContext } from './types';
 

@@ -10,12 +10,11 @@ import {
   type SpeedMeasurement,
   type SpeedUnits,
 } from '../../domain/control/calibration';
-import { getElapsedMs } from '../../domain/control/elapsedTime';
 import { getSteadyDurationMs, type SettingReport } from '../../domain/control/settingState';
 import { snapToRange, stepValue } from '../../domain/control/valueRange';
 import type { SpeedUnit } from '../../domain/device';
 import type { CommandResult, MachineSetting, ValueRange } from '../../domain/machine';
-import type { CancelTimer } from '../../utils/clock';
+import { type CancelTimer, getElapsedMs } from '../../utils/clock';
 import type { BeltStarter } from './BeltStarter';
 import type { BeltStopper } from './BeltStopper';
 import type { ControlContext } from './types';

@@ -1,11 +1,10 @@
-import { getElapsedMs } from '../../domain/control/elapsedTime';
 import {
   applyReportedValue,
   type SettingReport,
   type SettingState,
 } from '../../domain/control/settingState';
 import type { MachineSetting } from '../../domain/machine';
-import type { Clock } from '../../utils/clock';
+import { type Clock, getElapsedMs } from '../../utils/clock';
 
 /** How long after a command its status can arrive. */
 const STATUS_TIMEOUT_MS = 3000;

@@ -1,5 +1,4 @@
-import { getElapsedMs } from '../../domain/control/elapsedTime';
-import type { CancelTimer } from '../../utils/clock';
+import { type CancelTimer, getElapsedMs } from '../../utils/clock';
 import type { ControlContext } from './types';
 
 const COUNTDOWN_DURATION_S = 3;

@@ -1,6 +1,6 @@
 import { exceedsStartSpeed } from '../../domain/control/beltRules';
-import { getElapsedMs } from '../../domain/control/elapsedTime';
 import { isSteady, type SettingReport } from '../../domain/control/settingState';
+import { getElapsedMs } from '../../utils/clock';
 import type { TargetQueue } from './TargetQueue';
 import type { ControlContext } from './types';
 

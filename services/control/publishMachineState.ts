@@ -1,6 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { MACHINE_SETTINGS, type SettingValues } from '../../domain/control/settings';
+import { reuseIfEqual } from '../../utils/store';
 import type { TargetQueue } from './TargetQueue';
 import type { ControlContext } from './types';
 
@@ -20,8 +19,4 @@ export function publishMachineState({ store, monitor }: ControlContext, queue: T
     confirmedTargets: reuseIfEqual(state.confirmedTargets, confirmedTargets),
   };
   store.setState(reuseIfEqual(state, nextState));
-}
-
-function reuseIfEqual<Value>(previousValue: Value, value: Value): Value {
-  return shallow(previousValue, value) ? previousValue : value;
 }

@@ -3,10 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import { replaceSyncStates } from '../../database/healthQueueRepository';
 import { listEnabledTypes, restrictAccess, type HealthAccess } from '../../domain/health/access';
 import type { HealthDataType } from '../../domain/preferences';
-import type { CancelTimer } from '../../utils/clock';
 import { getLocalDate } from '../../utils/dates';
+import { MINUTE_MS } from '../../utils/durations';
 import type { Unsubscribe } from '../../utils/Emitter';
 import { TaskQueue } from '../../utils/TaskQueue';
+import { Timer } from '../../utils/Timer';
 import type { AccountContext } from '../AccountContext';
 import type { Calendar } from '../progress/Calendar';
 import { HealthExporter, type ExportResult } from './HealthExporter';
@@ -14,7 +15,7 @@ import { HealthImporter } from './HealthImporter';
 import type { HealthStore } from './HealthStore';
 
 /** The window of Health Connect's rate limit. */
-const RETRY_DELAY_MS = 15 * 60_000;
+const RETRY_DELAY_MS = 15 * MINUTE_MS;
 
 export interface HealthSyncSnapshot {
   /** What the system grants, whatever the user's toggles say. Absent until the first check. */
@@ -46,11 +47,12 @@ export class HealthSync {
   readonly store = createStore<HealthSyncSnapshot>(() => ({ hasSyncFailed: false }));
   private readonly queue = new TaskQueue();
   private readonly subscriptions: Unsubscribe[];
+  private readonly retryTimer: Timer;
   private waitingSync?: Promise<void>;
-  private cancelRetry?: CancelTimer;
   private isDisposed = false;
 
   constructor(private readonly options: HealthSyncOptions) {
+    this.retryTimer = new Timer(options.clock);
     const startSync = (): void => void this.syncAll();
     this.subscriptions = [
       options.sessionChanges.subscribe(startSync),
@@ -93,17 +95,17 @@ export class HealthSync {
 
   dispose(): void {
     this.isDisposed = true;
-    this.cancelRetry?.();
+    this.retryTimer.dispose();
     for (const unsubscribe of this.subscriptions) unsubscribe();
   }
 
   private scheduleNextSync({ isImportComplete, exportResult }: SyncResult): void {
-    this.cancelRetry?.();
+    this.retryTimer.clearTimeout();
     if (this.isDisposed) return;
     if (exportResult === 'backlog') {
       void this.syncAll();
     } else if (exportResult === 'failed' || !isImportComplete) {
-      this.cancelRetry = this.options.clock.setTimeout(() => void this.syncAll(), RETRY_DELAY_MS);
+      this.retryTimer.setTimeout(() => void this.syncAll(), RETRY_DELAY_MS);
     }
   }
 

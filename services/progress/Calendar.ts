@@ -1,9 +1,9 @@
 import moment from 'moment';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CancelTimer } from '../../utils/clock';
 import { getLocalDate } from '../../utils/dates';
 import type { Unsubscribe } from '../../utils/Emitter';
+import { Timer } from '../../utils/Timer';
 import type { AccountContext } from '../AccountContext';
 
 /** A change of the clock or of the time zone raises no event, so the date is also polled. */
@@ -13,9 +13,10 @@ const MAX_CHECK_DELAY_MS = 60_000;
 export class Calendar {
   readonly store: StoreApi<{ today: string }>;
   private readonly unsubscribe: Unsubscribe;
-  private cancelTimer?: CancelTimer;
+  private readonly checkTimer: Timer;
 
   constructor(private readonly options: Pick<AccountContext, 'clock' | 'appState'>) {
+    this.checkTimer = new Timer(options.clock);
     this.store = createStore(() => ({ today: getLocalDate(options.clock.getTimeMs()) }));
     // Timers stop while the app is in the background.
     this.unsubscribe = options.appState.subscribe(() => this.checkDate());
@@ -24,7 +25,7 @@ export class Calendar {
 
   dispose(): void {
     this.unsubscribe();
-    this.cancelTimer?.();
+    this.checkTimer.dispose();
   }
 
   private checkDate(): void {
@@ -34,8 +35,7 @@ export class Calendar {
     if (today !== this.store.getState().today) this.store.setState({ today });
 
     const midnightDelayMs = moment(timeMs).endOf('day').valueOf() + 1 - timeMs;
-    this.cancelTimer?.();
-    this.cancelTimer = clock.setTimeout(
+    this.checkTimer.setTimeout(
       () => this.checkDate(),
       Math.min(midnightDelayMs, MAX_CHECK_DELAY_MS),
     );

@@ -8,11 +8,11 @@ import { MACHINE_KINDS } from '../../domain/machine';
 import type { Split, SplitUnit } from '../../domain/records/splits';
 import type { PersonalRecord, RankedEffort } from '../../domain/records/types';
 import type { Session } from '../../domain/session/types';
-import type { CancelTimer } from '../../utils/clock';
 import type { Unsubscribe } from '../../utils/Emitter';
 import { clampNumber } from '../../utils/numbers';
 import type { ReadableStore } from '../../utils/store';
 import { TaskQueue } from '../../utils/TaskQueue';
+import { Timer } from '../../utils/Timer';
 import type { AccountContext } from '../AccountContext';
 import { analyzeSession } from './analyzeSession';
 
@@ -43,10 +43,10 @@ export interface SessionAnalysis {
 export class PersonalRecords {
   private readonly analysisQueue = new TaskQueue();
   private readonly unsubscribe: Unsubscribe;
-  private cancelStep?: CancelTimer;
-  private isDisposed = false;
+  private readonly stepTimer: Timer;
 
   constructor(private readonly options: PersonalRecordsOptions) {
+    this.stepTimer = new Timer(options.clock);
     this.unsubscribe = options.sessionChanges.subscribe(() => this.scheduleStep(0));
     this.scheduleStep(0);
   }
@@ -79,15 +79,12 @@ export class PersonalRecords {
   }
 
   dispose(): void {
-    this.isDisposed = true;
     this.unsubscribe();
-    this.cancelStep?.();
+    this.stepTimer.dispose();
   }
 
   private scheduleStep(delayMs: number): void {
-    this.cancelStep?.();
-    if (this.isDisposed) return;
-    this.cancelStep = this.options.clock.setTimeout(() => {
+    this.stepTimer.setTimeout(() => {
       this.analyzeNextSession().catch(() => this.scheduleStep(RETRY_DELAY_MS));
     }, delayMs);
   }

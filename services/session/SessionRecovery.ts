@@ -2,8 +2,8 @@ import type { SqlExecutor } from '../../database/Database';
 import { listUnfinishedSessions } from '../../database/sessionRepository';
 import { CONTINUE_TIMEOUT_MS } from '../../domain/session/limits';
 import type { Session } from '../../domain/session/types';
-import type { CancelTimer } from '../../utils/clock';
 import type { Unsubscribe } from '../../utils/Emitter';
+import { Timer } from '../../utils/Timer';
 import type { AccountContext } from '../AccountContext';
 import { applySessionWrite, WRITE_RETRY_DELAY_MS } from './SessionWriter';
 import type { SessionNotice } from './types';
@@ -21,11 +21,11 @@ type SessionRecoveryOptions = Pick<
 /** Saves the sessions that a process death left unfinished. */
 export class SessionRecovery {
   private readonly unsubscribeFromAppState: Unsubscribe;
-  private cancelRetry?: CancelTimer;
+  private readonly retryTimer: Timer;
   private isWaitingForForeground = false;
-  private isDisposed = false;
 
   constructor(private readonly options: SessionRecoveryOptions) {
+    this.retryTimer = new Timer(options.clock);
     this.unsubscribeFromAppState = options.appState.subscribe(({ isForeground }) => {
       if (isForeground && this.isWaitingForForeground) void this.recoverSessions();
     });
@@ -40,14 +40,13 @@ export class SessionRecovery {
       if (this.isWaitingForForeground) await this.reportInterruption();
       else await this.saveSessions();
     } catch {
-      this.scheduleRetry();
+      this.retryTimer.setTimeout(() => void this.recoverSessions(), WRITE_RETRY_DELAY_MS);
     }
   }
 
   dispose(): void {
-    this.isDisposed = true;
     this.unsubscribeFromAppState();
-    this.cancelRetry?.();
+    this.retryTimer.dispose();
   }
 
   private async reportInterruption(): Promise<void> {
@@ -84,12 +83,5 @@ export class SessionRecovery {
   private getContinueDeadlineMs({ startedAtMs, endedAtMs }: Session): number | undefined {
     const deadlineMs = (endedAtMs ?? startedAtMs) + CONTINUE_TIMEOUT_MS;
     return this.options.clock.getTimeMs() <= deadlineMs ? deadlineMs : undefined;
-  }
-
-  private scheduleRetry(): void {
-    this.cancelRetry?.();
-    if (this.isDisposed) return;
-    const retryRecovery = (): void => void this.recoverSessions();
-    this.cancelRetry = this.options.clock.setTimeout(retryRecovery, WRITE_RETRY_DELAY_MS);
   }
 }

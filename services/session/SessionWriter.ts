@@ -6,8 +6,8 @@ import {
 } from '../../database/sampleRepository';
 import { deleteSession, upsertSession } from '../../database/sessionRepository';
 import type { Sample, SampleCorrection, Session } from '../../domain/session/types';
-import type { CancelTimer } from '../../utils/clock';
 import { TaskQueue } from '../../utils/TaskQueue';
+import { Timer } from '../../utils/Timer';
 import type { AccountContext } from '../AccountContext';
 
 export const WRITE_RETRY_DELAY_MS = 5000;
@@ -31,9 +31,11 @@ type SessionWriterOptions = Pick<AccountContext, 'clock' | 'database'> & {
 export class SessionWriter {
   private readonly pendingWrites: SessionWrite[] = [];
   private readonly queue = new TaskQueue();
-  private cancelRetry?: CancelTimer;
+  private readonly retryTimer: Timer;
 
-  constructor(private readonly options: SessionWriterOptions) {}
+  constructor(private readonly options: SessionWriterOptions) {
+    this.retryTimer = new Timer(options.clock);
+  }
 
   enqueueWrite(write: SessionWrite): void {
     this.pendingWrites.push(write);
@@ -47,7 +49,7 @@ export class SessionWriter {
 
   async dispose(): Promise<void> {
     await this.tryFlushWrites();
-    this.cancelRetry?.();
+    this.retryTimer.dispose();
   }
 
   private tryFlushWrites(): Promise<void> {
@@ -56,8 +58,8 @@ export class SessionWriter {
   }
 
   private async commitPendingWrites(): Promise<void> {
-    const { clock, database, onCommitted, onFailed } = this.options;
-    this.cancelRetry?.();
+    const { database, onCommitted, onFailed } = this.options;
+    this.retryTimer.clearTimeout();
     let committedSession: Session | undefined;
     try {
       while (this.pendingWrites.length > 0) {
@@ -68,7 +70,7 @@ export class SessionWriter {
         committedSession = write.session;
       }
     } catch (error) {
-      this.cancelRetry = clock.setTimeout(() => void this.tryFlushWrites(), WRITE_RETRY_DELAY_MS);
+      this.retryTimer.setTimeout(() => void this.tryFlushWrites(), WRITE_RETRY_DELAY_MS);
       onFailed();
       throw error;
     }

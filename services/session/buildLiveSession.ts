@@ -1,9 +1,8 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { getCurrentMetrics, getStrapHr } from '../../domain/session/metrics';
 import { isMovingWhilePaused } from '../../domain/session/phases';
 import { getSession, type RecordingState } from '../../domain/session/recordingState';
 import { INSTANT_METRICS, type InstantMetric, type Sample } from '../../domain/session/types';
+import { reuseIfEqual } from '../../utils/store';
 import type { LiveSession } from './types';
 
 /** Reuses each unchanged part of `previous`, so that a selector of that part causes no render. */
@@ -31,8 +30,4 @@ export function buildLiveSession(
 
 export function listReportedMetrics(samples: readonly Sample[]): InstantMetric[] {
   return INSTANT_METRICS.filter((metric) => samples.some((sample) => sample[metric] !== undefined));
-}
-
-function reuseIfEqual<Value>(previousValue: Value | undefined, value: Value): Value {
-  return previousValue !== undefined && shallow(previousValue, value) ? previousValue : value;
 }

@@ -1,4 +1,4 @@
-import type { Clock } from '../../utils/clock';
+import { type Clock, getElapsedMs, waitForDelay } from '../../utils/clock';
 import type { ReportProgress } from '../../utils/progress';
 
 const MAX_BLOCKING_DURATION_MS = 50;
@@ -10,9 +10,9 @@ export function createProgressReporter(
 ): ReportProgress {
   let yieldedAtMs = clock.getTimeMs();
   return async (fraction) => {
-    if (Math.abs(clock.getTimeMs() - yieldedAtMs) < MAX_BLOCKING_DURATION_MS) return;
+    if (getElapsedMs(yieldedAtMs, clock.getTimeMs()) < MAX_BLOCKING_DURATION_MS) return;
     onProgress(fraction);
-    await new Promise<void>((resolve) => clock.setTimeout(resolve, 0));
+    await waitForDelay(clock, 0);
     yieldedAtMs = clock.getTimeMs();
   };
 }

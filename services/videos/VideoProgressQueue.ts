@@ -4,7 +4,8 @@ import { createStore } from 'zustand/vanilla';
 import { hasErrorCode } from '../../api/errors';
 import type { BackendClient } from '../../api/httpClient';
 import { putVideoProgress } from '../../api/videosApi';
-import type { CancelTimer, Clock } from '../../utils/clock';
+import type { Clock } from '../../utils/clock';
+import { Timer } from '../../utils/Timer';
 import type { AccountStorage } from '../account/AccountStorage';
 
 const STORAGE_KEY = 'unsentVideoPositions';
@@ -30,11 +31,13 @@ export class VideoProgressQueue {
     positions: new Map(),
   }));
   private readonly unsentPositions = new Map<string, VideoPosition>();
+  private readonly retryTimer: Timer;
   private pendingFlush?: Promise<void>;
-  private cancelRetry?: CancelTimer;
   private isDisposed = false;
 
-  constructor(private readonly options: VideoProgressQueueOptions) {}
+  constructor(private readonly options: VideoProgressQueueOptions) {
+    this.retryTimer = new Timer(options.clock);
+  }
 
   async loadQueue(): Promise<void> {
     const positions = await this.options.accountStorage.readValue(
@@ -61,9 +64,9 @@ export class VideoProgressQueue {
 
   /** Never rejects: a failure schedules a retry. Concurrent calls share one run. */
   flushQueue(): Promise<void> {
-    this.cancelRetry?.();
+    this.retryTimer.clearTimeout();
     this.pendingFlush ??= this.sendUnsentPositions()
-      .catch(() => this.scheduleRetry())
+      .catch(() => this.retryTimer.setTimeout(() => void this.flushQueue(), RETRY_DELAY_MS))
       .finally(() => {
         this.pendingFlush = undefined;
       });
@@ -72,7 +75,7 @@ export class VideoProgressQueue {
 
   dispose(): void {
     this.isDisposed = true;
-    this.cancelRetry?.();
+    this.retryTimer.dispose();
   }
 
   private async sendUnsentPositions(): Promise<void> {
@@ -96,11 +99,6 @@ export class VideoProgressQueue {
       // A position that the server can never accept is dropped, or it would block the queue.
       if (!hasErrorCode(error, 'notFound') && !hasErrorCode(error, 'invalidRequest')) throw error;
     }
-  }
-
-  private scheduleRetry(): void {
-    if (this.isDisposed) return;
-    this.cancelRetry = this.options.clock.setTimeout(() => void this.flushQueue(), RETRY_DELAY_MS);
   }
 
   /** With full storage the queue is still sent from memory. */

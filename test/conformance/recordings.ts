@@ -5,6 +5,7 @@ import path from 'node:path';
 import * as z from 'zod';
 
 import type { Sample } from '../../domain/session/types';
+import { calculateMean } from '../../utils/statistics';
 import { replayPacketLog } from '../replay/replayPacketLog';
 import type { ConformanceCase } from './ConformanceCase';
 
@@ -38,5 +39,5 @@ export function listRecordingCases(dataDirectory: string): ConformanceCase[] {
 /** Unlike the session's `avgCadence`, this includes the seconds at a standstill. */
 function calculateMeanCadence(samples: readonly Sample[]): number {
   const cadences = samples.flatMap(({ cadence }) => cadence ?? []);
-  return cadences.reduce((sum, cadence) => sum + cadence, 0) / cadences.length;
+  return calculateMean(cadences);
 }

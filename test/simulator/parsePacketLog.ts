@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
 import { MACHINE_KINDS } from '../../domain/machine';
+import { HOUR_MS } from '../../utils/durations';
 import { parseJson } from '../../utils/parseJson';
 
-const MAX_DURATION_MS = 48 * 60 * 60 * 1000;
+const MAX_DURATION_MS = 48 * HOUR_MS;
 
 const lineSchema = z
   .object({

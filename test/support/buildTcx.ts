@@ -1,6 +1,6 @@
 export const TCX_START_TIME_MS = Date.parse('2027-02-01T17:00:00Z');
 
-export function formatTcxTime(offsetS: number): string {
+function formatTcxTime(offsetS: number): string {
   return new Date(TCX_START_TIME_MS + offsetS * 1000).toISOString();
 }
 

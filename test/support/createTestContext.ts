@@ -65,5 +65,3 @@ export async function createTestContext(options: TestContextOptions = {}) {
   } satisfies AccountContext;
   return { ...context, connection };
 }
-
-export type TestContext = Awaited<ReturnType<typeof createTestContext>>;

@@ -5,10 +5,10 @@ import { AppText } from '../../../components/AppText';
 import { createValueAxis } from '../../../components/charts/axes';
 import { LineChart } from '../../../components/charts/LineChart';
 import { ReferenceLegend } from '../../../components/charts/ReferenceLegend';
-import { calculateMean } from '../../../domain/health/statistics';
 import type { RecoveryDay } from '../../../domain/recovery/recoveryDay';
 import { MAX_SCORE } from '../../../domain/recovery/recoveryScore';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { calculateMean } from '../../../utils/statistics';
 
 /** `days` are oldest first. */
 export function RecoveryTrend({ days }: { days: readonly RecoveryDay[] }): ReactElement {

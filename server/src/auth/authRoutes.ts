@@ -5,7 +5,7 @@ import {
   SOCIAL_PROVIDERS,
   type SignInReply,
 } from '../../../api/schemas/auth';
-import { HOUR_MS } from '../durations';
+import { HOUR_MS } from '../../../utils/durations';
 import { ApiError } from '../http/ApiError';
 import type { ApiServer } from '../http/ApiServer';
 import { consumeRateLimit, getClientSubject } from '../http/rateLimits';

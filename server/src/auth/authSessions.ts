@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
 
 import type { TokenPair } from '../../../api/schemas/auth';
+import { DAY_MS, MINUTE_MS } from '../../../utils/durations';
 import type { Database } from '../database/openDatabase';
 import { accessTokenTable, authSessionTable, refreshTokenTable } from '../database/tables';
-import { DAY_MS, MINUTE_MS } from '../durations';
 import { calculateHash, createRandomToken } from '../secrets';
 import type { ServerDependencies } from '../ServerDependencies';
 

@@ -4,8 +4,8 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
 import { EMAIL_CODE_LENGTH } from '../../../api/schemas/auth';
 import type { Language } from '../../../domain/preferences';
+import { DAY_MS, MINUTE_MS } from '../../../utils/durations';
 import { emailCodeTable } from '../database/tables';
-import { DAY_MS, MINUTE_MS } from '../durations';
 import { ApiError } from '../http/ApiError';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../http/rateLimits';
 import { calculateHash } from '../secrets';

@@ -1,7 +1,7 @@
 import { and, eq, gt } from 'drizzle-orm';
 
+import { MINUTE_MS } from '../../../utils/durations';
 import { nonceTable } from '../database/tables';
-import { MINUTE_MS } from '../durations';
 import { calculateHash, createRandomToken } from '../secrets';
 import type { ServerDependencies } from '../ServerDependencies';
 

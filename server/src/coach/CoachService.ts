@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { CoachRequest } from '../../../api/schemas/coach';
 import type { Profile } from '../../../domain/profile';
-import { HOUR_MS } from '../durations';
+import { HOUR_MS } from '../../../utils/durations';
 import { ApiError } from '../http/ApiError';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimits';
 import { ProfileRepository } from '../profile/ProfileRepository';

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 
 import { COACH_TIMEOUT_MS, DAILY_MESSAGE_LIMIT, type CoachQuota } from '../../../api/schemas/coach';
+import { DAY_MS } from '../../../utils/durations';
 import type { Database } from '../database/openDatabase';
 import { accountTable, coachReservationTable } from '../database/tables';
-import { DAY_MS } from '../durations';
 import { ApiError } from '../http/ApiError';
 import { findExchange, type Exchange } from './exchangeRepository';
 

@@ -1,7 +1,7 @@
 import { dietaryProfileSchema } from '../../../api/schemas/dietaryProfile';
 import { profileSchema } from '../../../api/schemas/profile';
 import { getBirthYearRange } from '../../../domain/birthYear';
-import { HOUR_MS } from '../durations';
+import { HOUR_MS } from '../../../utils/durations';
 import { ApiError } from '../http/ApiError';
 import type { ApiServer } from '../http/ApiServer';
 import type { ServerDependencies } from '../ServerDependencies';

@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 
-import { HOUR_MS } from '../durations';
+import { HOUR_MS } from '../../../utils/durations';
 import { calculateHash } from '../secrets';
 
 export const MEDIA_KINDS = ['video', 'thumbnail'] as const;

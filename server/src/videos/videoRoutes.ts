@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { videoIdSchema, videoProgressRequestSchema, type Video } from '../../../api/schemas/videos';
-import { MINUTE_MS } from '../durations';
+import { MINUTE_MS } from '../../../utils/durations';
 import { ApiError } from '../http/ApiError';
 import type { ApiServer } from '../http/ApiServer';
 import type { ServerDependencies } from '../ServerDependencies';

@@ -1,4 +1,4 @@
-import { advanceSeconds } from '../session/startRide';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import { createBackgroundHarness } from './createBackgroundHarness';
 
 describe('foreground service', () => {

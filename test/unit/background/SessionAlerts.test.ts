@@ -1,6 +1,6 @@
 import { upsertSession } from '../../../database/sessionRepository';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import { buildSession } from '../../support/buildSession';
-import { advanceSeconds } from '../session/startRide';
 import { createBackgroundHarness } from './createBackgroundHarness';
 
 describe('during a session', () => {

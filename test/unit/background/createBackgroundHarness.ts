@@ -6,8 +6,8 @@ import { createForegroundService } from '../../../platform/createForegroundServi
 import { createNotifications } from '../../../platform/createNotifications';
 import { createScreenWakeLock } from '../../../platform/createScreenWakeLock';
 import { BackgroundTracker } from '../../../services/background/BackgroundTracker';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import { createTrainingHarness } from '../../support/createTrainingHarness';
-import { advanceSeconds } from '../session/startRide';
 
 interface BackgroundHarnessOptions {
   hasForegroundService?: boolean;

@@ -13,7 +13,7 @@ async function readCapabilities(hexValues: Record<string, string>) {
 }
 
 describe('capabilities', () => {
-  it('makes only the settings with a target bit controllable', async () => {
+  test('makes only the settings with a target bit controllable', async () => {
     const capabilities = await readCapabilities({
       '2acc': '00000000 02000000',
       '2ad4': '3200 d007 0a00',
@@ -30,7 +30,7 @@ describe('capabilities', () => {
     });
   });
 
-  it.each<[string, Record<string, string>]>([
+  test.each<[string, Record<string, string>]>([
     ['unreadable', {}],
     ['truncated', { '2ad5': '0000 96' }],
     ['empty', { '2ad5': '0000 0000 0000' }],
@@ -39,26 +39,26 @@ describe('capabilities', () => {
     expect(capabilities.controllableSettings).toEqual([]);
   });
 
-  it('reads a 3-byte resistance range as whole levels', async () => {
+  test('reads a 3-byte resistance range as whole levels', async () => {
     const { ranges } = await readCapabilities({ '2ad6': '01 20 01' });
     expect(ranges.resistance).toEqual({ min: 1, max: 32, step: 1 });
   });
 
-  it('replaces an increment of 0', async () => {
+  test('replaces an increment of 0', async () => {
     const { ranges } = await readCapabilities({ '2ad4': '6400 d007 0000' });
     expect(ranges.speedKmh?.step).toBe(0.1);
   });
 });
 
 describe('readings', () => {
-  it.each(MACHINE_KINDS)('identifies a %s and reports each packet', async (kind) => {
+  test.each(MACHINE_KINDS)('identifies a %s and reports each packet', async (kind) => {
     const { link, readings } = await openSimulatedMachine(kind);
     await jest.advanceTimersByTimeAsync(3000);
     expect(link.machineKind).toBe(kind);
     expect(readings).toHaveLength(3);
   });
 
-  it('decodes by the characteristic when the user chose another kind', async () => {
+  test('decodes by the characteristic when the user chose another kind', async () => {
     const { readings, sendPackets } = await openScriptedDevice(
       { services: { '1826': ['2ad2'] } },
       { knownKind: 'elliptical' },
@@ -67,7 +67,7 @@ describe('readings', () => {
     expect(readings).toEqual([{ speedKmh: 8, cadence: 60 }]);
   });
 
-  it('reports only the characteristic of the machine kind when several notify', async () => {
+  test('reports only the characteristic of the machine kind when several notify', async () => {
     const { readings, sendPackets } = await openScriptedDevice(
       { services: { '1826': ['2acd', '2ace'] } },
       { knownKind: 'elliptical' },
@@ -78,7 +78,7 @@ describe('readings', () => {
     expect(readings).toEqual([{ speedKmh: 8 }]);
   });
 
-  it('falls back to the running sensor when Treadmill Data is silent for 2 s', async () => {
+  test('falls back to the running sensor when Treadmill Data is silent for 2 s', async () => {
     const { readings, sendPackets } = await openScriptedDevice({
       services: { '1826': ['2acd'], '1814': ['2a53'] },
     });
@@ -86,7 +86,7 @@ describe('readings', () => {
     expect(readings).toEqual([{ speedKmh: 9, cadence: 160 }]);
   });
 
-  it('reports a valid heart rate from the Heart Rate service of the machine', async () => {
+  test('reports a valid heart rate from the Heart Rate service of the machine', async () => {
     const { readings, sendPackets } = await openScriptedDevice({
       services: { '1826': ['2ad1'], '180d': ['2a37'] },
     });
@@ -94,43 +94,43 @@ describe('readings', () => {
     expect(readings).toEqual([{ hr: 140 }]);
   });
 
-  it('adds no speed to a rower that reports stroke rate and distance', async () => {
+  test('adds no speed to a rower that reports stroke rate and distance', async () => {
     const { readings, sendPackets } = await openScriptedDevice({ services: { '1826': ['2ad1'] } });
     await sendPackets('2ad1', '0400 30 0100 080000');
     expect(readings).toEqual([{ cadence: 24, strokeCount: 1, distanceM: 8 }]);
   });
 
-  it('reports negative power as 0', async () => {
+  test('reports negative power as 0', async () => {
     const { readings, sendPackets } = await openScriptedDevice({ services: { '1826': ['2ad2'] } });
     await sendPackets('2ad2', '4100 f6ff');
     expect(readings).toEqual([{ powerW: 0 }]);
   });
 
-  it('omits a Total Energy that repeats the raw speed', async () => {
+  test('omits a Total Energy that repeats the raw speed', async () => {
     const { readings, sendPackets } = await openScriptedDevice({ services: { '1826': ['2ad2'] } });
     await sendPackets('2ad2', '0001 c409 c409 0054 00');
     expect(readings).toEqual([{ speedKmh: 25 }]);
   });
 
-  it('keeps the 300 kcal of a treadmill at 3 km/h', async () => {
+  test('keeps the 300 kcal of a treadmill at 3 km/h', async () => {
     const { readings, sendPackets } = await openScriptedDevice({ services: { '1826': ['2acd'] } });
     await sendPackets('2acd', '8000 2c01 2c01 ffff ff');
     expect(readings).toEqual([{ speedKmh: 3, kcal: 300 }]);
   });
 
-  it('joins a second part that has no flags', async () => {
+  test('joins a second part that has no flags', async () => {
     const { readings, sendPackets } = await openScriptedDevice({ services: { '1826': ['2ace'] } });
     await sendPackets('2ace', '042100 2003 d204', '00 9600 5802');
     expect(readings[1]).toEqual({ speedKmh: 8, distanceM: 1234, powerW: 150, elapsedS: 600 });
   });
 
-  it('does not join a valid packet that has the missing length', async () => {
+  test('does not join a valid packet that has the missing length', async () => {
     const { readings, sendPackets } = await openScriptedDevice({ services: { '1826': ['2ad2'] } });
     await sendPackets('2ad2', '4400 b80b', '2100 0500');
     expect(readings).toEqual([{ speedKmh: 30 }, { resistance: 5 }]);
   });
 
-  it.each([
+  test.each([
     ['WHIPR 0412', '2ad1', '0000 18 0100', { cadence: 24, strokeCount: 1 }],
     ['ypoo-u3-77', '2ace', '010100 983a', { powerW: 150 }],
   ])('applies the field factors of %s', async (name, uuid, packet, expected) => {
@@ -150,22 +150,22 @@ describe('a reported speed that is always 0', () => {
     return readings.map(({ speedKmh }) => speedKmh);
   }
 
-  it('is derived from the distance over at least 2.5 s', async () => {
+  test('is derived from the distance over at least 2.5 s', async () => {
     expect(await listSpeeds('2ace', '040000', [0, 2, 4, 6])).toEqual([0, 0, 0, 7.2]);
   });
 
-  it('returns to 0 when the distance is unchanged for over 5 s', async () => {
+  test('returns to 0 when the distance is unchanged for over 5 s', async () => {
     const speeds = await listSpeeds('2ace', '040000', [0, 2, 4, 6, 6, 6, 6, 6, 6, 6]);
     expect(speeds.slice(-2)).toEqual([7.2, 0]);
   });
 
-  it('stays 0 on a treadmill', async () => {
+  test('stays 0 on a treadmill', async () => {
     expect(await listSpeeds('2acd', '0400', [0, 2, 4, 6])).toEqual([0, 0, 0, 0]);
   });
 });
 
 describe('a machine that reports only counters', () => {
-  it.each([
+  test.each([
     ['cadence of a step climber', '2acf', '0000 0000 0N00', { cadence: 120 }],
     ['cadence of a stair climber', '2ad0', '1000 0000 0N00', { cadence: 120 }],
     ['speed of a bike', '2ad2', '1100 0N0000', { speedKmh: 7.2 }],
@@ -177,7 +177,7 @@ describe('a machine that reports only counters', () => {
 });
 
 describe('waking a silent machine', () => {
-  it.each(['bike', 'rower', 'elliptical'] as const)('starts a silent %s', async (kind) => {
+  test.each(['bike', 'rower', 'elliptical'] as const)('starts a silent %s', async (kind) => {
     const { readings, listWrites } = await openSimulatedMachine(kind, {
       isSilentUntilStarted: true,
     });
@@ -186,26 +186,26 @@ describe('waking a silent machine', () => {
     expect(readings).not.toEqual([]);
   });
 
-  it('writes nothing to a bike that sends data', async () => {
+  test('writes nothing to a bike that sends data', async () => {
     const { listWrites } = await openSimulatedMachine('bike');
     await jest.advanceTimersByTimeAsync(10_000);
     expect(listWrites()).toEqual([]);
   });
 
-  it('does not report its own start as a console event', async () => {
+  test('does not report its own start as a console event', async () => {
     const { events } = await openSimulatedMachine('bike', { isSilentUntilStarted: true });
     await jest.advanceTimersByTimeAsync(5000);
     expect(events).toEqual([]);
   });
 
-  it('reports a console stop after the wake sequence', async () => {
+  test('reports a console stop after the wake sequence', async () => {
     const { device, events } = await openSimulatedMachine('bike', { isSilentUntilStarted: true });
     await jest.advanceTimersByTimeAsync(5000);
     device.pressStop();
     expect(events).toEqual([{ type: 'stopped' }]);
   });
 
-  it.each([
+  test.each([
     ['WLT-BK-12', ['00', '0801', '07']],
     ['USDC-D700-3', ['00', '0801']],
   ])('uses the sequence of %s', async (name, expected) => {
@@ -217,7 +217,7 @@ describe('waking a silent machine', () => {
     expect(listWrites()).toEqual(expected);
   });
 
-  it.each<[string, string[], Partial<MachineLinkOptions>]>([
+  test.each<[string, string[], Partial<MachineLinkOptions>]>([
     ['a treadmill', ['2acd'], {}],
     ['a stair climber', ['2ad0'], {}],
     ['a treadmill that the user called a bike', ['2acd'], { knownKind: 'bike' }],

@@ -51,14 +51,14 @@ function assertPossibleReadings(
 }
 
 describe('arbitrary bytes', () => {
-  it.each(MACHINE_KINDS)('yield only possible values as %s data', (machineKind) => {
+  test.each(MACHINE_KINDS)('yield only possible values as %s data', (machineKind) => {
     assertPossibleReadings(() => {
       const stream = new MachineDataStream(machineKind);
       return (bytes, nowMs) => stream.decodePacket(bytes, nowMs);
     });
   });
 
-  it.each([
+  test.each([
     ['Cycling Power', decodeCyclingPower],
     ['Cycling Speed and Cadence', decodeCyclingSpeedCadence],
   ])('yield only possible values as %s measurements', (_name, decodeMeasurement) => {
@@ -69,18 +69,18 @@ describe('arbitrary bytes', () => {
     });
   });
 
-  it('yield only possible values as running measurements', () => {
+  test('yield only possible values as running measurements', () => {
     assertPossibleReadings(() => (bytes) => createRunningReading(decodeRunningSpeedCadence(bytes)));
   });
 
-  it('yield only possible values as heart-rate measurements', () => {
+  test('yield only possible values as heart-rate measurements', () => {
     assertPossibleReadings(() => (bytes) => {
       const hr = decodeHeartRate(bytes);
       return hr === undefined ? {} : { hr };
     });
   });
 
-  it('yield only possible values as the payload of an intact MCF frame', () => {
+  test('yield only possible values as the payload of an intact MCF frame', () => {
     assertPossibleReadings(() => (payload) => {
       const frame = [0xf9, 0xe5, 0x10, ...payload.subarray(0, 16)];
       const checksum = frame.reduce((sum, byte) => sum + byte);
@@ -88,7 +88,7 @@ describe('arbitrary bytes', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['feature', decodeFeatures],
     ['range', (bytes: Uint8Array) => decodeRange('resistance', bytes)],
     ['status', decodeMachineStatus],

@@ -18,18 +18,18 @@ function createTransport(platformOs: 'android' | 'ios' = 'android') {
 }
 
 describe('adapter state', () => {
-  it('creates no manager before the first use', () => {
+  test('creates no manager before the first use', () => {
     expect(createTransport().library.BleManager).not.toHaveBeenCalled();
   });
 
-  it.each([
+  test.each([
     ['android', false],
     ['ios', true],
   ] as const)('sets supportsPendingConnection on %s to %s', (platformOs, expected) => {
     expect(createTransport(platformOs).transport.supportsPendingConnection).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['PoweredOn', 'on'],
     ['PoweredOff', 'off'],
     ['Resetting', 'off'],
@@ -46,13 +46,13 @@ describe('adapter state', () => {
 });
 
 describe('startScan', () => {
-  it('scans at low latency without a filter', () => {
+  test('scans at low latency without a filter', () => {
     const { manager, transport } = createTransport();
     transport.startScan(jest.fn(), jest.fn());
     expect(manager.scanArguments).toEqual([null, { scanMode: 2, allowDuplicates: true }]);
   });
 
-  it.each([
+  test.each([
     [
       {
         localName: 'Bike ',
@@ -80,7 +80,7 @@ describe('startScan', () => {
     expect(onAdvertisement).toHaveBeenCalledWith({ deviceId: DEVICE_ID, ...expected });
   });
 
-  it.each([
+  test.each([
     [601, 'locationOff'],
     [600, 'failed'],
   ])('maps error %d to %s', (errorCode, expected) => {
@@ -91,7 +91,7 @@ describe('startScan', () => {
     expect(onFailure).toHaveBeenCalledWith(expected);
   });
 
-  it('keeps reporting to a scan after an overlapping one has stopped', () => {
+  test('keeps reporting to a scan after an overlapping one has stopped', () => {
     const { manager, transport } = createTransport();
     const onAdvertisement = jest.fn();
     transport.startScan(onAdvertisement, jest.fn());
@@ -101,7 +101,7 @@ describe('startScan', () => {
     expect(onAdvertisement).toHaveBeenCalledTimes(1);
   });
 
-  it('stops the native scan', () => {
+  test('stops the native scan', () => {
     const { manager, transport } = createTransport();
     const stopScan = transport.startScan(jest.fn(), jest.fn());
     stopScan();
@@ -110,32 +110,32 @@ describe('startScan', () => {
 });
 
 describe('connectDevice', () => {
-  it('lists the discovered characteristics with short UUIDs', async () => {
+  test('lists the discovered characteristics with short UUIDs', async () => {
     const connection = await createTransport().connectDevice();
     expect(connection.characteristics).toEqual([BIKE_DATA]);
   });
 
-  it('requests an MTU of 247', async () => {
+  test('requests an MTU of 247', async () => {
     const { manager, connectDevice } = createTransport();
     await connectDevice();
     expect(manager.requestedMtu).toBe(247);
   });
 
-  it('connects although the MTU request fails', async () => {
+  test('connects although the MTU request fails', async () => {
     const { manager, connectDevice } = createTransport();
     manager.failingOperation = 'requestMtu';
     await connectDevice();
     expect(manager.isConnected).toBe(true);
   });
 
-  it('disconnects when the discovery fails', async () => {
+  test('disconnects when the discovery fails', async () => {
     const { manager, connectDevice } = createTransport();
     manager.failingOperation = 'discover';
     await expect(connectDevice()).rejects.toThrow('discovery failed');
     expect(manager.isConnected).toBe(false);
   });
 
-  it('cancels a pending attempt on abort', async () => {
+  test('cancels a pending attempt on abort', async () => {
     const { manager, attempt, connectDevice } = createTransport();
     manager.isDeviceInRange = false;
     const connecting = connectDevice();
@@ -145,7 +145,7 @@ describe('connectDevice', () => {
     expect(manager.rejectPendingConnection).toBeUndefined();
   });
 
-  it('disconnects a device that connects after the abort', async () => {
+  test('disconnects a device that connects after the abort', async () => {
     const { manager, attempt, connectDevice } = createTransport();
     jest.spyOn(manager, 'cancelDeviceConnection').mockRejectedValueOnce(new Error('not connected'));
     const connecting = connectDevice();
@@ -167,19 +167,19 @@ describe('connection', () => {
     return { manager, connection, onValue, onDisconnect };
   }
 
-  it('decodes a read value from Base64', async () => {
+  test('decodes a read value from Base64', async () => {
     const { manager, connection } = await openConnection();
     manager.readValue = 'Af8=';
     expect(await connection.readCharacteristic(BIKE_DATA)).toEqual(Uint8Array.of(1, 255));
   });
 
-  it('encodes a written value as Base64', async () => {
+  test('encodes a written value as Base64', async () => {
     const { manager, connection } = await openConnection();
     await connection.writeCharacteristic(BIKE_DATA, Uint8Array.of(1, 255));
     expect(manager.writtenValues).toEqual(['Af8=']);
   });
 
-  it('delivers notifications until it is closed', async () => {
+  test('delivers notifications until it is closed', async () => {
     const { manager, connection, onValue } = await openConnection();
     manager.sendNotification('AQ==');
     void connection.closeConnection();
@@ -187,33 +187,33 @@ describe('connection', () => {
     expect(onValue.mock.calls).toEqual([[Uint8Array.of(1)]]);
   });
 
-  it('reports link loss once', async () => {
+  test('reports link loss once', async () => {
     const { manager, onDisconnect } = await openConnection();
     manager.dropLink();
     manager.dropLink();
     expect(onDisconnect).toHaveBeenCalledTimes(1);
   });
 
-  it('removes its monitors at link loss', async () => {
+  test('removes its monitors at link loss', async () => {
     const { manager } = await openConnection();
     manager.dropLink();
     await jest.advanceTimersByTimeAsync(0);
     expect(manager.monitors.size).toBe(0);
   });
 
-  it('reports a switched-off adapter as link loss', async () => {
+  test('reports a switched-off adapter as link loss', async () => {
     const { manager, onDisconnect } = await openConnection();
     manager.setAdapterState('PoweredOff');
     expect(onDisconnect).toHaveBeenCalledTimes(1);
   });
 
-  it('does not report its own close as link loss', async () => {
+  test('does not report its own close as link loss', async () => {
     const { connection, onDisconnect } = await openConnection();
     await connection.closeConnection();
     expect(onDisconnect).not.toHaveBeenCalled();
   });
 
-  it('rejects a write after link loss', async () => {
+  test('rejects a write after link loss', async () => {
     const { manager, connection } = await openConnection();
     manager.dropLink();
     await expect(connection.writeCharacteristic(BIKE_DATA, Uint8Array.of(7))).rejects.toThrow(

@@ -40,7 +40,7 @@ function createAccess(
 }
 
 describe('on Android', () => {
-  it.each([
+  test.each([
     [31, [SCAN, CONNECT], true],
     [31, [SCAN, LOCATION], false],
     [30, [LOCATION], true],
@@ -54,7 +54,7 @@ describe('on Android', () => {
     },
   );
 
-  it('opens the Bluetooth settings when the enable prompt fails', async () => {
+  test('opens the Bluetooth settings when the enable prompt fails', async () => {
     const { access, Linking } = createAccess({ OS: 'android', Version: 34 });
     Linking.sendIntent.mockRejectedValueOnce(new Error('Could not launch Intent'));
     await access.requestEnableAdapter();
@@ -66,7 +66,7 @@ describe('on Android', () => {
 });
 
 describe('on iOS', () => {
-  it.each([
+  test.each([
     ['on', true],
     ['off', true],
     ['unauthorized', false],
@@ -79,7 +79,7 @@ describe('on iOS', () => {
     },
   );
 
-  it('does not prompt in hasPermission', async () => {
+  test('does not prompt in hasPermission', async () => {
     const { access, getAdapterState } = createAccess({ OS: 'ios', Version: '18.0' });
     await access.hasPermission();
     expect(getAdapterState).not.toHaveBeenCalled();

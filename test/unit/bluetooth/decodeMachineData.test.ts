@@ -3,7 +3,7 @@ import type { MachineKind, MachineReading } from '../../../domain/machine';
 import { parseHex } from '../../support/parseHex';
 
 describe('decodeMachineData', () => {
-  it.each<[MachineKind, string, MachineReading]>([
+  test.each<[MachineKind, string, MachineReading]>([
     [
       'treadmill',
       'fe1f e803 8403 d20400 e2ff 0000 0a00 0000 01 01 3200 5802 0a 96 50 5802 0000 6400 fa00',
@@ -77,7 +77,7 @@ describe('decodeMachineData', () => {
     expect(decodeMachineData(machineKind, parseHex(packet))).toStrictEqual(expected);
   });
 
-  it.each<[string, MachineKind, string, MachineReading]>([
+  test.each<[string, MachineKind, string, MachineReading]>([
     ['omits speed when More Data is set', 'bike', '4100 c800', { powerW: 200 }],
     ['reads power as signed', 'bike', '4100 f6ff', { powerW: -10 }],
     ['keeps the zeros of a machine at rest', 'bike', '0400 0000 0000', { speedKmh: 0, cadence: 0 }],

@@ -13,7 +13,7 @@ const SET_INCLINE_2 = buildTarget('inclinePct', 2);
 const SET_INCLINE_3 = buildTarget('inclinePct', 3);
 
 describe('encodeCommand', () => {
-  it.each<[MachineCommand, string]>([
+  test.each<[MachineCommand, string]>([
     [{ type: 'start' }, '07'],
     [{ type: 'stop' }, '0801'],
     [{ type: 'pause' }, '0802'],
@@ -24,7 +24,7 @@ describe('encodeCommand', () => {
     expect(formatHex(encodeCommand(command, 'int16Tenths')!)).toBe(expected);
   });
 
-  it.each<[MachineSetting, number, ResistanceFormat]>([
+  test.each<[MachineSetting, number, ResistanceFormat]>([
     ['speedKmh', -1, 'int16Tenths'],
     ['speedKmh', Number.NaN, 'int16Tenths'],
     ['powerW', 40_000, 'int16Tenths'],
@@ -35,7 +35,7 @@ describe('encodeCommand', () => {
 });
 
 describe('decodeMachineStatus', () => {
-  it.each<[string, MachineEvent | undefined]>([
+  test.each<[string, MachineEvent | undefined]>([
     ['01', { type: 'reset' }],
     ['02', { type: 'stopped' }],
     ['02 01', { type: 'stopped' }],
@@ -57,14 +57,14 @@ describe('decodeMachineStatus', () => {
 });
 
 describe('control procedure', () => {
-  it('requests control once, before the first command', async () => {
+  test('requests control once, before the first command', async () => {
     const { link, listWrites } = await openSimulatedMachine('treadmill');
     await link.sendCommand(SET_INCLINE_2);
     await link.sendCommand(SET_INCLINE_3);
     expect(listWrites()).toEqual(['00', '031400', '031e00']);
   });
 
-  it.each<[ResistanceFormat, string]>([
+  test.each<[ResistanceFormat, string]>([
     ['int16Tenths', '045000'],
     ['uint8Tenths', '0450'],
     ['uint8Levels', '0408'],
@@ -78,17 +78,17 @@ describe('control procedure', () => {
     expect(listWrites().at(-1)).toBe(expected);
   });
 
-  it('resolves to rejected for a refused command', async () => {
+  test('resolves to rejected for a refused command', async () => {
     const { link } = await openSimulatedMachine('treadmill', { refusesCommands: true });
     expect(await link.sendCommand(SET_INCLINE_2)).toBe('rejected');
   });
 
-  it('resolves to rejected without a control point', async () => {
+  test('resolves to rejected without a control point', async () => {
     const { link } = await openSimulatedMachine('treadmill', { hasControlPoint: false });
     expect(await link.sendCommand(SET_INCLINE_2)).toBe('rejected');
   });
 
-  it('writes the command 500 ms after an unanswered Request Control', async () => {
+  test('writes the command 500 ms after an unanswered Request Control', async () => {
     const { link, listWrites } = await openSimulatedMachine('treadmill', {
       answersCommands: false,
     });
@@ -97,7 +97,7 @@ describe('control procedure', () => {
     expect(listWrites()).toEqual(['00', '031400']);
   });
 
-  it('resolves to timeout 3 s after an unanswered write', async () => {
+  test('resolves to timeout 3 s after an unanswered write', async () => {
     const { link, device } = await openSimulatedMachine('treadmill');
     await link.sendCommand(SET_INCLINE_2);
     device.behavior.answersCommands = false;
@@ -109,7 +109,7 @@ describe('control procedure', () => {
     expect(onResult).toHaveBeenCalledWith('timeout');
   });
 
-  it('keeps one command in flight', async () => {
+  test('keeps one command in flight', async () => {
     const { link, listWrites } = await openSimulatedMachine('treadmill', { responseDelayMs: 400 });
     void link.sendCommand(SET_INCLINE_2);
     void link.sendCommand(SET_INCLINE_3);
@@ -117,14 +117,14 @@ describe('control procedure', () => {
     expect(listWrites()).toEqual(['00', '031400']);
   });
 
-  it('repeats a write that a busy machine fails', async () => {
+  test('repeats a write that a busy machine fails', async () => {
     const { link } = await openSimulatedMachine('treadmill', { responseDelayMs: 1000 });
     const result = link.sendCommand(SET_INCLINE_2);
     await jest.advanceTimersByTimeAsync(3000);
     expect(await result).toBe('accepted');
   });
 
-  it('does not take a late response for that of a command whose write failed', async () => {
+  test('does not take a late response for that of a command whose write failed', async () => {
     const { link, device } = await openSimulatedMachine('treadmill');
     await link.sendCommand({ type: 'start' });
     device.behavior.responseDelayMs = 3100;
@@ -134,14 +134,14 @@ describe('control procedure', () => {
     expect(device.getTarget('inclinePct')).toBe(3);
   });
 
-  it('requests control again after the control-lost status', async () => {
+  test('requests control again after the control-lost status', async () => {
     const { link, listWrites } = await openSimulatedMachine('treadmill', { revokesControl: true });
     await link.sendCommand(SET_INCLINE_2);
     await link.sendCommand(SET_INCLINE_3);
     expect(listWrites()).toEqual(['00', '031400', '00', '031e00']);
   });
 
-  it.each([
+  test.each([
     ['800301', 'accepted'],
     ['800305', 'rejected'],
   ])('repeats a command once after result 05, and maps %s to %s', async (response, expected) => {
@@ -157,7 +157,7 @@ describe('control procedure', () => {
     expect(listWrites()).toEqual(['00', '031400', '00', '031400']);
   });
 
-  it('writes a stop without waiting for the command in flight', async () => {
+  test('writes a stop without waiting for the command in flight', async () => {
     const { link, device, listWrites } = await openSimulatedMachine('treadmill');
     await link.sendCommand({ type: 'start' });
     device.behavior.answersCommands = false;
@@ -167,7 +167,7 @@ describe('control procedure', () => {
     expect(listWrites()).toEqual(['00', '07', '031400', '0801']);
   });
 
-  it('never writes a start that was waiting for control when a stop was sent', async () => {
+  test('never writes a start that was waiting for control when a stop was sent', async () => {
     const { link, listWrites } = await openSimulatedMachine('treadmill', {
       answersCommands: false,
     });
@@ -178,7 +178,7 @@ describe('control procedure', () => {
     expect(listWrites()).toEqual(['00', '00', '0801']);
   });
 
-  it('drops a waiting command when the safety key is removed', async () => {
+  test('drops a waiting command when the safety key is removed', async () => {
     const { link, device, listWrites } = await openSimulatedMachine('treadmill', {
       responseDelayMs: 400,
     });
@@ -189,7 +189,7 @@ describe('control procedure', () => {
     expect(listWrites()).toEqual(['00']);
   });
 
-  it('settles every command and leaves no timer at link loss', async () => {
+  test('settles every command and leaves no timer at link loss', async () => {
     const { link, device } = await openSimulatedMachine('treadmill', { answersCommands: false });
     const results = [link.sendCommand(SET_INCLINE_2), link.sendCommand(SET_INCLINE_3)];
     await jest.advanceTimersByTimeAsync(1000);

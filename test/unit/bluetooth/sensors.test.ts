@@ -5,7 +5,7 @@ import { openScriptedDevice } from './openTestLink';
 const SPEED_CADENCE_SENSOR = { services: { '1816': ['2a5b'] } };
 
 describe('decodeHeartRate', () => {
-  it.each([
+  test.each([
     ['a uint8 value', '00 48', 72],
     ['a uint16 value', '01 b400', 180],
     ['a value with "no contact" flags', '04 5b', 91],
@@ -21,7 +21,7 @@ describe('decodeHeartRate', () => {
 });
 
 describe('decodeBatteryPct', () => {
-  it.each([
+  test.each([
     ['64', 100],
     ['65', undefined],
     ['', undefined],
@@ -31,7 +31,7 @@ describe('decodeBatteryPct', () => {
 });
 
 describe('SensorLink', () => {
-  it.each([
+  test.each([
     ['1818', '2a63', 'bike'],
     ['1816', '2a5b', 'bike'],
     ['1814', '2a53', 'treadmill'],
@@ -40,7 +40,7 @@ describe('SensorLink', () => {
     expect(link).toMatchObject({ machineKind, capabilities: { supportsControl: false } });
   });
 
-  it('derives speed and a distance counter from wheel revolutions', async () => {
+  test('derives speed and a distance counter from wheel revolutions', async () => {
     const { readings, sendPackets } = await openScriptedDevice(SPEED_CADENCE_SENSOR);
     await sendPackets('2a5b', '01 64000000 0000', '01 68000000 0004');
     expect(readings).toEqual([
@@ -49,7 +49,7 @@ describe('SensorLink', () => {
     ]);
   });
 
-  it('reads Cycling Power wheel time in 1/2048 s, after balance and torque', async () => {
+  test('reads Cycling Power wheel time in 1/2048 s, after balance and torque', async () => {
     const { readings, sendPackets } = await openScriptedDevice({ services: { '1818': ['2a63'] } });
     await sendPackets(
       '2a63',
@@ -63,19 +63,19 @@ describe('SensorLink', () => {
     });
   });
 
-  it('derives cadence across a rollover of the count and the event time', async () => {
+  test('derives cadence across a rollover of the count and the event time', async () => {
     const { readings, sendPackets } = await openScriptedDevice(SPEED_CADENCE_SENSOR);
     await sendPackets('2a5b', '02 ffff 00fe', '02 0000 0002');
     expect(readings[1]).toEqual({ cadence: 60 });
   });
 
-  it('reports a cadence of 0 after more than 3 s without a crank event', async () => {
+  test('reports a cadence of 0 after more than 3 s without a crank event', async () => {
     const { readings, sendPackets } = await openScriptedDevice(SPEED_CADENCE_SENSOR);
     await sendPackets('2a5b', '02 0100 0004', ...new Array<string>(5).fill('02 0200 0008'));
     expect(readings.map(({ cadence }) => cadence)).toEqual([undefined, 60, 60, 60, 60, 0]);
   });
 
-  it('takes a new baseline after a gap longer than the event time period', async () => {
+  test('takes a new baseline after a gap longer than the event time period', async () => {
     const { readings, sendPackets } = await openScriptedDevice(SPEED_CADENCE_SENSOR);
     await sendPackets('2a5b', '02 0100 0004');
     await jest.advanceTimersByTimeAsync(64_000);
@@ -83,7 +83,7 @@ describe('SensorLink', () => {
     expect(readings[1]).toStrictEqual({});
   });
 
-  it('takes crank data from one characteristic when two carry it', async () => {
+  test('takes crank data from one characteristic when two carry it', async () => {
     const { readings, sendPackets } = await openScriptedDevice({
       services: { '1818': ['2a63'], '1816': ['2a5b'] },
     });
@@ -93,7 +93,7 @@ describe('SensorLink', () => {
     expect(readings.map(({ cadence }) => cadence)).toEqual([undefined, undefined, 60]);
   });
 
-  it.each([
+  test.each([
     ['with a stride length', '03 8002 a0 5e00 39300000'],
     ['without a stride length', '02 8002 a0 39300000'],
   ])('reads the distance of a running measurement %s', async (_description, packet) => {
@@ -102,7 +102,7 @@ describe('SensorLink', () => {
     expect(readings).toEqual([{ speedKmh: 9, cadence: 160, distanceM: 1234.5 }]);
   });
 
-  it('keeps a walking cadence of 100 steps/min at 4.5 km/h', async () => {
+  test('keeps a walking cadence of 100 steps/min at 4.5 km/h', async () => {
     const { readings, sendPackets } = await openScriptedDevice({ services: { '1814': ['2a53'] } });
     await sendPackets('2a53', '00 4001 64');
     expect(readings).toEqual([{ speedKmh: 4.5, cadence: 100 }]);

@@ -8,7 +8,7 @@ function createPaths(values: (number | undefined)[]) {
 }
 
 describe('createLinePaths', () => {
-  it.each([
+  test.each([
     ['no points', [], ''],
     ['a zero', [5, 0, 7], 'M0 95 10 100 20 93'],
     ['a gap', [5, 6, undefined, 7, 8], 'M0 95 10 94M30 93 40 92'],
@@ -17,7 +17,7 @@ describe('createLinePaths', () => {
     expect(createPaths(values).linePath).toBe(expectedPath);
   });
 
-  it('closes the area of each subpath along the base value', () => {
+  test('closes the area of each subpath along the base value', () => {
     expect(createPaths([5, 6, undefined, 7, 8]).areaPath).toBe(
       'M0 95 10 94V100H0ZM30 93 40 92V100H30Z',
     );

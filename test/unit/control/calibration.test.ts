@@ -1,7 +1,7 @@
 import type { SpeedUnit } from '../../../domain/device';
 import type { MachineOptions } from '../../simulator/ftms/machineConfig';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import {
-  advanceSeconds,
   listTargets,
   startRun,
   startWorkout,
@@ -25,7 +25,7 @@ async function runCalibration(consoleUnit: SpeedUnit | undefined, options?: Work
   return workout;
 }
 
-it.each([
+test.each([
   { method: 'endWorkout', isDataSpeedUnitConfirmed: true },
   { method: 'discardWorkout', isDataSpeedUnitConfirmed: false },
 ] as const)(
@@ -39,21 +39,21 @@ it.each([
 );
 
 describe('Calibration', () => {
-  it('sends 2 km/h and one incline step, restores the incline and stops the belt', async () => {
+  test('sends 2 km/h and one incline step, restores the incline and stops the belt', async () => {
     const { machine } = await runCalibration('kmh');
     expect(listTargets(machine, 'speedKmh')).toEqual([2]);
     expect(listTargets(machine, 'inclinePct')).toEqual([0.5, 0]);
     expect(machine.getMetrics().speedKmh).toBe(0);
   });
 
-  it('sends the minimum speed of a machine that cannot run at 2 km/h', async () => {
+  test('sends the minimum speed of a machine that cannot run at 2 km/h', async () => {
     const { machine } = await runCalibration('kmh', {
       machine: { ranges: { speedKmh: { min: 3, max: 20, step: 0.1 } } },
     });
     expect(listTargets(machine, 'speedKmh')).toEqual([3]);
   });
 
-  it.each([
+  test.each([
     { commandSpeedUnit: 'kmh', dataSpeedUnit: 'kmh', rangeSpeedUnit: 'kmh' },
     { commandSpeedUnit: 'mph', dataSpeedUnit: 'kmh', rangeSpeedUnit: 'kmh' },
     { commandSpeedUnit: 'mph', dataSpeedUnit: 'kmh', rangeSpeedUnit: 'mph' },
@@ -78,7 +78,7 @@ describe('Calibration', () => {
     },
   );
 
-  it.each(['kmh', 'mph'] as const)(
+  test.each(['kmh', 'mph'] as const)(
     'detects commands in %s with the answer "No display"',
     async (commandSpeedUnit) => {
       const { getDevice } = await runCalibration(undefined, { machine: { commandSpeedUnit } });
@@ -90,7 +90,7 @@ describe('Calibration', () => {
     },
   );
 
-  it('keeps a stored data unit of mph with the answer "No display"', async () => {
+  test('keeps a stored data unit of mph with the answer "No display"', async () => {
     const units = { commandSpeedUnit: 'mph', dataSpeedUnit: 'mph' } as const;
     const { getDevice } = await runCalibration(undefined, {
       machine: units,
@@ -99,7 +99,7 @@ describe('Calibration', () => {
     expect(getDevice()).toMatchObject(units);
   });
 
-  it.each<MachineOptions>([
+  test.each<MachineOptions>([
     { answersCommands: false },
     { revokesControl: true },
     { isSilentUntilStarted: true },
@@ -112,7 +112,7 @@ describe('Calibration', () => {
     expect(getDevice()?.calibrationState).toBe('calibrated');
   });
 
-  it('keeps incline control off when the incline step changed the speed', async () => {
+  test('keeps incline control off when the incline step changed the speed', async () => {
     const { machine, machineController, getStep, alerts } = await runCalibration('kmh', {
       machine: { doesInclineChangeSpeed: true },
     });
@@ -123,7 +123,7 @@ describe('Calibration', () => {
     expect(alerts).toEqual([]);
   });
 
-  it('stops the belt and stores nothing when the answer contradicts the data', async () => {
+  test('stops the belt and stores nothing when the answer contradicts the data', async () => {
     const { machine, getStep, getDevice } = await runCalibration('kmh', {
       machine: { commandSpeedUnit: 'mph' },
     });
@@ -132,12 +132,12 @@ describe('Calibration', () => {
     expect(getDevice()).toMatchObject(UNCALIBRATED);
   });
 
-  it('fails when the machine refuses the start', async () => {
+  test('fails when the machine refuses the start', async () => {
     const { getStep } = await advanceToQuestion({ machine: { refusesCommands: true } });
     expect(getStep()).toEqual({ name: 'failed', failure: 'rejected' });
   });
 
-  it.each<[string, (workout: Workout) => unknown]>([
+  test.each<[string, (workout: Workout) => unknown]>([
     ['"Stop belt"', ({ machineController }) => machineController.stopBelt()],
     ['the safety key', ({ machine }) => machine.removeSafetyKey()],
     [
@@ -155,21 +155,21 @@ describe('Calibration', () => {
     expect(workout.getDevice()).toMatchObject(UNCALIBRATED);
   });
 
-  it('fails on a link loss', async () => {
+  test('fails on a link loss', async () => {
     const { machine, getStep } = await advanceToQuestion();
     machine.dropLink();
     await advanceSeconds(10);
     expect(getStep()).toEqual({ name: 'failed', failure: 'linkLost' });
   });
 
-  it('does not begin on a moving belt', async () => {
+  test('does not begin on a moving belt', async () => {
     const { machine, machineController } = await startRun(6, { device: UNCALIBRATED });
     machineController.calibration.startCalibration();
     await advanceSeconds(20);
     expect(machine.commands).toEqual([]);
   });
 
-  it('pauses the session while the empty belt runs', async () => {
+  test('pauses the session while the empty belt runs', async () => {
     const { getLiveSession } = await advanceToQuestion();
     expect(getLiveSession().session.state).toBe('paused');
   });

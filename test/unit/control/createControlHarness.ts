@@ -7,6 +7,7 @@ import { createControlServices } from '../../../services/control/createControlSe
 import type { ControlAlert } from '../../../services/control/types';
 import type { MachineOptions } from '../../simulator/ftms/machineConfig';
 import type { SimulatedMachine } from '../../simulator/SimulatedMachine';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import {
   createTrainingHarness,
   type TrainingHarnessOptions,
@@ -24,10 +25,6 @@ export interface WorkoutOptions extends ControlHarnessOptions {
 }
 
 export const UNCALIBRATED = { calibrationState: 'uncalibrated' } as const;
-
-export async function advanceSeconds(durationS: number): Promise<void> {
-  await jest.advanceTimersByTimeAsync(durationS * 1000);
-}
 
 /** Lists the values that `machine` has received for `setting`, as they were written. */
 export function listTargets(machine: SimulatedMachine, setting: MachineSetting): number[] {

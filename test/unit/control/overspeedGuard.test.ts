@@ -1,9 +1,10 @@
-import { advanceSeconds, listTargets, startRun, UNCALIBRATED } from './createControlHarness';
+import { advanceSeconds } from '../../support/advanceSeconds';
+import { listTargets, startRun, UNCALIBRATED } from './createControlHarness';
 
 const MISREADING_MACHINE = { commandSpeedUnit: 'mph' } as const;
 
 describe('after an incline command', () => {
-  it.each(['treadmill', 'elliptical'] as const)(
+  test.each(['treadmill', 'elliptical'] as const)(
     'stops an uncalibrated treadmill labelled as %s that multiplies its speed',
     async (kind) => {
       const { machine, machineController, getControlState } = await startRun(4, {
@@ -17,7 +18,7 @@ describe('after an incline command', () => {
     },
   );
 
-  it.each([
+  test.each([
     { ratio: 1.54, delayS: 1, isRunning: true },
     { ratio: 1.55, delayS: 1, isRunning: false },
     { ratio: 1.67, delayS: 2, isRunning: false },
@@ -35,7 +36,7 @@ describe('after an incline command', () => {
     },
   );
 
-  it('ignores the same target on a calibrated treadmill', async () => {
+  test('ignores the same target on a calibrated treadmill', async () => {
     const { machine, machineController } = await startRun(5);
     machineController.stepSetting('inclinePct', 1);
     machine.setConsoleTarget('speedKmh', 8);
@@ -45,7 +46,7 @@ describe('after an incline command', () => {
 });
 
 describe('after a speed command', () => {
-  it.each([
+  test.each([
     { direction: 1, answersCommands: true },
     { direction: -1, answersCommands: true },
     { direction: 1, answersCommands: false },
@@ -62,7 +63,7 @@ describe('after a speed command', () => {
     },
   );
 
-  it('stops a belt that reads a program speed of 6 mph as 9.7 mph', async () => {
+  test('stops a belt that reads a program speed of 6 mph as 9.7 mph', async () => {
     const { machine, machineController, alerts } = await startRun(5, {
       machine: MISREADING_MACHINE,
       segments: [{ durationS: 60, role: 'work', speedKmh: 9.66 }],
@@ -73,7 +74,7 @@ describe('after a speed command', () => {
     expect(alerts).toEqual(['overspeed']);
   });
 
-  it('sends no further speed after a misread target', async () => {
+  test('sends no further speed after a misread target', async () => {
     const { machine, machineController } = await startRun(6, { machine: MISREADING_MACHINE });
     machineController.stepSetting('speedKmh', 1);
     await advanceSeconds(0.2);
@@ -82,7 +83,7 @@ describe('after a speed command', () => {
     expect(listTargets(machine, 'speedKmh')).toEqual([6.1]);
   });
 
-  it.each([
+  test.each([
     { speedKmh: 12, delayS: 5, isRunning: true },
     { speedKmh: 12.1, delayS: 5, isRunning: false },
     { speedKmh: 12.1, delayS: 15, isRunning: false },
@@ -99,7 +100,7 @@ describe('after a speed command', () => {
     },
   );
 
-  it('keeps watching after a repeated status of the commanded speed', async () => {
+  test('keeps watching after a repeated status of the commanded speed', async () => {
     const { machine, machineController } = await startRun(4.9);
     machineController.stepSetting('speedKmh', 1);
     await advanceSeconds(1);
@@ -109,7 +110,7 @@ describe('after a speed command', () => {
     expect(machine.isRunning).toBe(false);
   });
 
-  it.each([8, 14])('ignores a console target of %s km/h', async (speedKmh) => {
+  test.each([8, 14])('ignores a console target of %s km/h', async (speedKmh) => {
     const { machine, machineController } = await startRun(4.9);
     machineController.stepSetting('speedKmh', 1);
     await advanceSeconds(1);
@@ -118,7 +119,7 @@ describe('after a speed command', () => {
     expect(machine.getMetrics().speedKmh).toBe(speedKmh);
   });
 
-  it('ignores a belt that is still slowing down', async () => {
+  test('ignores a belt that is still slowing down', async () => {
     const { machine, machineController } = await startRun(12, {
       segments: [{ durationS: 60, role: 'recovery', speedKmh: 4 }],
     });
@@ -136,12 +137,12 @@ describe('after a detection', () => {
     return workout;
   }
 
-  it('stores that the calibration is revoked', async () => {
+  test('stores that the calibration is revoked', async () => {
     const { connectionManager } = await triggerGuard();
     expect(await connectionManager.listDevices()).toMatchObject([{ calibrationState: 'revoked' }]);
   });
 
-  it('sends no speed and no incline', async () => {
+  test('sends no speed and no incline', async () => {
     const { machine, machineController } = await triggerGuard();
     machine.pressStart();
     await advanceSeconds(5);

@@ -8,8 +8,8 @@ import {
   type MachineOptions,
 } from '../../simulator/ftms/machineConfig';
 import { getUnitFactor } from '../../simulator/ftms/settingFormats';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import {
-  advanceSeconds,
   continueAfterRelaunch,
   createDatabasePath,
   startWorkout,
@@ -189,7 +189,7 @@ function listViolations(
   });
 }
 
-it.each(Object.entries(TREADMILLS))(
+test.each(Object.entries(TREADMILLS))(
   'keeps every safety rule on a treadmill that %s',
   async (_description, machineOptions) => {
     const commandNames = new Set<string>();

@@ -1,7 +1,7 @@
 import { systemClock } from '../../../platform/systemClock';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import { SuspendableClock } from '../../support/SuspendableClock';
 import {
-  advanceSeconds,
   listCommandTypes,
   listTargets,
   runWithoutStatus,
@@ -13,7 +13,7 @@ import {
 } from './createControlHarness';
 
 describe('a stationary belt', () => {
-  it.each<[string, (workout: Workout) => void]>([
+  test.each<[string, (workout: Workout) => void]>([
     ['connect', () => undefined],
     [
       'resume',
@@ -43,7 +43,7 @@ describe('a stationary belt', () => {
     expect(listCommandTypes(workout.machine)).toEqual([]);
   });
 
-  it('receives no speed while the last packet is older than 1.5 s', async () => {
+  test('receives no speed while the last packet is older than 1.5 s', async () => {
     const { machine, machineController, alerts } = await startRun(6);
     machine.isSilent = true;
     await advanceSeconds(1.6);
@@ -53,7 +53,7 @@ describe('a stationary belt', () => {
     expect(alerts).toEqual(['speedUnavailable']);
   });
 
-  it('receives no speed while it decelerates after an unreported console stop', async () => {
+  test('receives no speed while it decelerates after an unreported console stop', async () => {
     const { machine, machineController } = await startRun(10);
     runWithoutStatus(machine, () => machine.pressStop());
     await advanceSeconds(1);
@@ -64,7 +64,7 @@ describe('a stationary belt', () => {
 });
 
 describe('startBelt', () => {
-  it('counts down for 3 s before the start command', async () => {
+  test('counts down for 3 s before the start command', async () => {
     const { machine, machineController, getControlState } = await startWorkout('treadmill');
     machineController.startBelt();
     for (const countdownS of [3, 2, 1]) {
@@ -76,7 +76,7 @@ describe('startBelt', () => {
     expect(getControlState()).toMatchObject({ countdownS: undefined, isBeltMoving: true });
   });
 
-  it('starts at the minimum speed after a faster run', async () => {
+  test('starts at the minimum speed after a faster run', async () => {
     const { machine, machineController } = await startRun(10);
     await machineController.stopBelt();
     await advanceSeconds(6);
@@ -85,7 +85,7 @@ describe('startBelt', () => {
     expect(machine.getMetrics().speedKmh).toBe(1);
   });
 
-  it.each<[string, (workout: Workout) => unknown]>([
+  test.each<[string, (workout: Workout) => unknown]>([
     ['Cancel', ({ machineController }) => machineController.cancelCountdown()],
     ['Pause', ({ workoutControls }) => workoutControls.pauseWorkout()],
     ['End', ({ workoutControls }) => workoutControls.endWorkout()],
@@ -104,7 +104,7 @@ describe('startBelt', () => {
     expect(workout.getControlState().countdownS).toBeUndefined();
   });
 
-  it.each([
+  test.each([
     ['during the countdown', 2.5],
     ['during an unanswered Request Control', 3.2],
   ])('sends no late start when timers are suspended %s', async (_name, delayS) => {
@@ -123,7 +123,7 @@ describe('startBelt', () => {
     expect(listCommandTypes(machine)).toEqual([]);
   });
 
-  it('is not delayed by unanswered incline commands', async () => {
+  test('is not delayed by unanswered incline commands', async () => {
     const { machine, machineController } = await startWorkout('treadmill', {
       machine: { answersCommands: false },
     });
@@ -136,7 +136,7 @@ describe('startBelt', () => {
     expect(machine.isRunning).toBe(true);
   });
 
-  it('sends one start for two taps', async () => {
+  test('sends one start for two taps', async () => {
     const { machine, machineController } = await startWorkout('treadmill');
     machineController.startBelt();
     await advanceSeconds(1);
@@ -145,7 +145,7 @@ describe('startBelt', () => {
     expect(listCommandTypes(machine)).toEqual(['start']);
   });
 
-  it('ignores the second tap of a double tap on Cancel', async () => {
+  test('ignores the second tap of a double tap on Cancel', async () => {
     const { machine, machineController } = await startWorkout('treadmill');
     machineController.startBelt();
     await advanceSeconds(1);
@@ -156,7 +156,7 @@ describe('startBelt', () => {
     expect(machine.commands).toEqual([]);
   });
 
-  it('ignores repeated taps on "Stop belt" that outlast the movement', async () => {
+  test('ignores repeated taps on "Stop belt" that outlast the movement', async () => {
     const { machine, machineController, getControlState } = await startRun(2);
     for (let tapIndex = 0; tapIndex < 10; tapIndex += 1) {
       if (getControlState().isBeltMoving) void machineController.stopBelt();
@@ -167,7 +167,7 @@ describe('startBelt', () => {
     expect(listCommandTypes(machine)).not.toContain('start');
   });
 
-  it('reports a moving belt while a started treadmill sends no data', async () => {
+  test('reports a moving belt while a started treadmill sends no data', async () => {
     const { machine, machineController, getControlState } = await startWorkout('treadmill');
     machine.isSilent = true;
     machineController.startBelt();
@@ -175,19 +175,22 @@ describe('startBelt', () => {
     expect(getControlState().isBeltMoving).toBe(true);
   });
 
-  it.each([true, false])('ends a pause by tap with answersCommands %s', async (answersCommands) => {
-    const { machineController, recorder, getLiveSession, alerts } = await startWorkout(
-      'treadmill',
-      { machine: { answersCommands } },
-    );
-    recorder.pauseSession('user');
-    machineController.startBelt();
-    await advanceSeconds(20);
-    expect(getLiveSession().session.state).toBe('active');
-    expect(alerts).toEqual([]);
-  });
+  test.each([true, false])(
+    'ends a pause by tap with answersCommands %s',
+    async (answersCommands) => {
+      const { machineController, recorder, getLiveSession, alerts } = await startWorkout(
+        'treadmill',
+        { machine: { answersCommands } },
+      );
+      recorder.pauseSession('user');
+      machineController.startBelt();
+      await advanceSeconds(20);
+      expect(getLiveSession().session.state).toBe('active');
+      expect(alerts).toEqual([]);
+    },
+  );
 
-  it.each([true, false])('reports a refusal with answersCommands %s', async (answersCommands) => {
+  test.each([true, false])('reports a refusal with answersCommands %s', async (answersCommands) => {
     const { machineController, getControlState, alerts } = await startWorkout('treadmill', {
       machine: { answersCommands, refusesCommands: true },
     });
@@ -197,7 +200,7 @@ describe('startBelt', () => {
     expect(getControlState().isBeltMoving).toBe(false);
   });
 
-  it('does not start a belt whose minimum speed exceeds the speed limit', async () => {
+  test('does not start a belt whose minimum speed exceeds the speed limit', async () => {
     const { machine, machineController, getControlState } = await startWorkout('treadmill', {
       preferences: { speedLimitKmh: 2 },
       machine: { ranges: { speedKmh: { min: 3, max: 20, step: 0.1 } } },
@@ -218,7 +221,7 @@ describe('a belt that resumes at 10 km/h after startBelt', () => {
     return workout;
   }
 
-  it.each<[string, number, WorkoutOptions]>([
+  test.each<[string, number, WorkoutOptions]>([
     ['calibrated', 1, {}],
     ['uncalibrated', 1, { device: UNCALIBRATED }],
     [
@@ -233,14 +236,14 @@ describe('a belt that resumes at 10 km/h after startBelt', () => {
     expect(machine.getMetrics().speedKmh).toBeCloseTo(expectedSpeedKmh);
   });
 
-  it('slows to the minimum when its first packet already reports 10 km/h', async () => {
+  test('slows to the minimum when its first packet already reports 10 km/h', async () => {
     const { machine } = await resumeBelt();
     machine.setMetrics({ speedKmh: 10 });
     await advanceSeconds(15);
     expect(machine.getMetrics().speedKmh).toBe(1);
   });
 
-  it('slows to the minimum when it accepts no speed for 4 s', async () => {
+  test('slows to the minimum when it accepts no speed for 4 s', async () => {
     const { machine } = await resumeBelt();
     machine.behavior.refusesCommands = true;
     await advanceSeconds(4);
@@ -249,7 +252,7 @@ describe('a belt that resumes at 10 km/h after startBelt', () => {
     expect(machine.getMetrics().speedKmh).toBe(1);
   });
 
-  it('keeps a later speed from a console without status', async () => {
+  test('keeps a later speed from a console without status', async () => {
     const { machine } = await resumeBelt();
     await advanceSeconds(4);
     runWithoutStatus(machine, () => machine.setConsoleTarget('speedKmh', 6));
@@ -257,7 +260,7 @@ describe('a belt that resumes at 10 km/h after startBelt', () => {
     expect(machine.getMetrics().speedKmh).toBe(6);
   });
 
-  it('receives no speed after the overspeed guard has revoked its calibration', async () => {
+  test('receives no speed after the overspeed guard has revoked its calibration', async () => {
     const { machine } = await resumeBelt({ device: { calibrationState: 'revoked' } });
     await advanceSeconds(15);
     expect(listTargets(machine, 'speedKmh')).toEqual([]);

@@ -1,6 +1,6 @@
 import { RESISTANCE_FORMATS } from '../../../domain/device';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import {
-  advanceSeconds,
   listCommandTypes,
   listTargets,
   runWithoutStatus,
@@ -10,7 +10,7 @@ import {
 } from './createControlHarness';
 
 describe('stepSetting', () => {
-  it("uses the machine's step", async () => {
+  test("uses the machine's step", async () => {
     const { machine, machineController } = await startRun(1.6, {
       machine: { ranges: { speedKmh: { min: 0.96, max: 6.43, step: 0.32 } } },
     });
@@ -19,7 +19,7 @@ describe('stepSetting', () => {
     expect(listTargets(machine, 'speedKmh')).toEqual([1.92]);
   });
 
-  it.each([
+  test.each([
     [1.1, -1, 1],
     [19.9, 1, 20],
   ] as const)(
@@ -35,14 +35,14 @@ describe('stepSetting', () => {
     },
   );
 
-  it('sends nothing for a setting without its feature bit', async () => {
+  test('sends nothing for a setting without its feature bit', async () => {
     const { machine, machineController } = await startWorkout('rower');
     machineController.stepSetting('inclinePct', 1);
     await advanceSeconds(1);
     expect(machine.commands).toEqual([]);
   });
 
-  it('sends no power target to a treadmill that accepts one', async () => {
+  test('sends no power target to a treadmill that accepts one', async () => {
     const { machine, machineController } = await startRun(6, {
       machine: { ranges: { powerW: { min: 25, max: 400, step: 5 } } },
     });
@@ -51,7 +51,7 @@ describe('stepSetting', () => {
     expect(machine.commands).toEqual([]);
   });
 
-  it('starts the first power target from the measured power', async () => {
+  test('starts the first power target from the measured power', async () => {
     const { machine, machineController } = await startWorkout('bike');
     machine.setMetrics({ powerW: 121 });
     await advanceSeconds(1);
@@ -60,7 +60,7 @@ describe('stepSetting', () => {
     expect(listTargets(machine, 'powerW')).toEqual([125]);
   });
 
-  it('coalesces rapid taps into the last value', async () => {
+  test('coalesces rapid taps into the last value', async () => {
     const { machine, machineController, getControlState } = await startRun(6, {
       machine: { responseDelayMs: 300 },
     });
@@ -71,7 +71,7 @@ describe('stepSetting', () => {
     expect(listTargets(machine, 'inclinePct')).toEqual([0.5, 2.5]);
   });
 
-  it('sends the next command after a timeout of 3 s', async () => {
+  test('sends the next command after a timeout of 3 s', async () => {
     const { machine, machineController } = await startRun(6, {
       machine: { answersCommands: false },
     });
@@ -84,7 +84,7 @@ describe('stepSetting', () => {
     expect(secondMs).toBe(firstMs + 3000);
   });
 
-  it.each([
+  test.each([
     {
       answersCommands: true,
       refusesCommands: true,
@@ -109,7 +109,7 @@ describe('stepSetting', () => {
     },
   );
 
-  it('accepts a status in place of an answer', async () => {
+  test('accepts a status in place of an answer', async () => {
     const { machine, machineController, alerts } = await startRun(6, {
       machine: { answersCommands: false, reportedFields: ['speedKmh'] },
     });
@@ -120,7 +120,7 @@ describe('stepSetting', () => {
     expect(alerts).toEqual([]);
   });
 
-  it('keeps the last confirmed value of a setting that the machine does not report', async () => {
+  test('keeps the last confirmed value of a setting that the machine does not report', async () => {
     const { machine, machineController, getControlState } = await startWorkout('bike', {
       machine: { reportedFields: ['powerW'] },
     });
@@ -135,7 +135,7 @@ describe('stepSetting', () => {
     });
   });
 
-  it('steps from the reported speed after an unreported console change', async () => {
+  test('steps from the reported speed after an unreported console change', async () => {
     const { machine, machineController } = await startRun(10);
     machineController.stepSetting('speedKmh', 1);
     await advanceSeconds(1);
@@ -146,7 +146,7 @@ describe('stepSetting', () => {
     expect(listTargets(machine, 'speedKmh')).toEqual([10.1, 5.1]);
   });
 
-  it('controls a machine that revokes control after each command', async () => {
+  test('controls a machine that revokes control after each command', async () => {
     const { machine, machineController } = await startRun(6, { machine: { revokesControl: true } });
     machineController.stepSetting('inclinePct', 1);
     machineController.stepSetting('inclinePct', 1);
@@ -154,18 +154,21 @@ describe('stepSetting', () => {
     expect(machine.getTarget('inclinePct')).toBe(1);
   });
 
-  it.each(RESISTANCE_FORMATS)('sets the resistance in the format %s', async (resistanceFormat) => {
-    const { machine, machineController } = await startWorkout('bike', {
-      machine: { resistanceFormat },
-      device: { resistanceFormat },
-    });
-    machine.setConsoleTarget('resistance', 7);
-    machineController.stepSetting('resistance', 1);
-    await advanceSeconds(0);
-    expect(machine.getTarget('resistance')).toBe(8);
-  });
+  test.each(RESISTANCE_FORMATS)(
+    'sets the resistance in the format %s',
+    async (resistanceFormat) => {
+      const { machine, machineController } = await startWorkout('bike', {
+        machine: { resistanceFormat },
+        device: { resistanceFormat },
+      });
+      machine.setConsoleTarget('resistance', 7);
+      machineController.stepSetting('resistance', 1);
+      await advanceSeconds(0);
+      expect(machine.getTarget('resistance')).toBe(8);
+    },
+  );
 
-  it('sends an uncalibrated treadmill an incline but no speed', async () => {
+  test('sends an uncalibrated treadmill an incline but no speed', async () => {
     const { machine, machineController } = await startRun(6, { device: UNCALIBRATED });
     machineController.stepSetting('speedKmh', 1);
     machineController.stepSetting('inclinePct', 1);
@@ -175,7 +178,7 @@ describe('stepSetting', () => {
 });
 
 describe('the speed limit', () => {
-  it('ends a series of taps at the limit and reports it', async () => {
+  test('ends a series of taps at the limit and reports it', async () => {
     const { machine, machineController, getControlState } = await startRun(11.9);
     machineController.stepSetting('speedKmh', 1);
     expect(getControlState().speedLimitCause).toBeUndefined();
@@ -185,7 +188,7 @@ describe('the speed limit', () => {
     expect(getControlState().speedLimitCause).toBe('stepper');
   });
 
-  it('does not round a command in mph above the limit', async () => {
+  test('does not round a command in mph above the limit', async () => {
     const units = { commandSpeedUnit: 'mph' } as const;
     const { machine, machineController } = await startRun(11.9, { machine: units, device: units });
     machineController.stepSetting('speedKmh', 1);
@@ -194,21 +197,21 @@ describe('the speed limit', () => {
     expect(listTargets(machine, 'speedKmh')).toEqual([7.45]);
   });
 
-  it('slows a belt above the limit by one step per tap', async () => {
+  test('slows a belt above the limit by one step per tap', async () => {
     const { machine, machineController } = await startRun(15);
     machineController.stepSetting('speedKmh', -1);
     await advanceSeconds(1);
     expect(listTargets(machine, 'speedKmh')).toEqual([14.9]);
   });
 
-  it('sends nothing for a faster speed above the limit', async () => {
+  test('sends nothing for a faster speed above the limit', async () => {
     const { machine, machineController } = await startRun(15);
     machineController.stepSetting('speedKmh', 1);
     await advanceSeconds(1);
     expect(listCommandTypes(machine)).toEqual([]);
   });
 
-  it('applies a limit that was lowered while the speed was queued', async () => {
+  test('applies a limit that was lowered while the speed was queued', async () => {
     const { machine, machineController, updatePreferences } = await startRun(8, {
       machine: { answersCommands: false },
     });
@@ -219,7 +222,7 @@ describe('the speed limit', () => {
     expect(listTargets(machine, 'speedKmh')).toEqual([]);
   });
 
-  it('drops a queued slow-down that a console change has turned into an increase', async () => {
+  test('drops a queued slow-down that a console change has turned into an increase', async () => {
     const { machine, machineController } = await startRun(15, {
       machine: { answersCommands: false },
     });

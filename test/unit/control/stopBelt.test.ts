@@ -1,5 +1,5 @@
+import { advanceSeconds } from '../../support/advanceSeconds';
 import {
-  advanceSeconds,
   listCommandTypes,
   listTargets,
   runWithoutStatus,
@@ -9,7 +9,7 @@ import {
 } from './createControlHarness';
 
 describe('stopBelt', () => {
-  it('does not wait for a command in flight', async () => {
+  test('does not wait for a command in flight', async () => {
     const { machine, machineController } = await startRun(6, {
       machine: { answersCommands: false },
     });
@@ -20,7 +20,7 @@ describe('stopBelt', () => {
     expect(machine.isRunning).toBe(false);
   });
 
-  it('works while speed and incline control are off', async () => {
+  test('works while speed and incline control are off', async () => {
     const { machine, machineController } = await startRun(6, {
       device: { calibrationState: 'revoked' },
     });
@@ -28,7 +28,7 @@ describe('stopBelt', () => {
     expect(machine.isRunning).toBe(false);
   });
 
-  it('pauses the session until the console starts the belt', async () => {
+  test('pauses the session until the console starts the belt', async () => {
     const { machine, machineController, getLiveSession } = await startRun(6);
     await machineController.stopBelt();
     expect(getLiveSession().pauseReason).toBe('machine');
@@ -36,7 +36,7 @@ describe('stopBelt', () => {
     expect(getLiveSession().session.state).toBe('active');
   });
 
-  it('reports a moving belt until the data shows a standstill', async () => {
+  test('reports a moving belt until the data shows a standstill', async () => {
     const { machineController, getControlState } = await startRun(6);
     await machineController.stopBelt();
     await advanceSeconds(2);
@@ -45,7 +45,7 @@ describe('stopBelt', () => {
     expect(getControlState().isBeltMoving).toBe(false);
   });
 
-  it('treats 5 s of silence after a stop as a standstill', async () => {
+  test('treats 5 s of silence after a stop as a standstill', async () => {
     const { machine, machineController, getControlState } = await startRun(6);
     await machineController.stopBelt();
     machine.isSilent = true;
@@ -53,7 +53,7 @@ describe('stopBelt', () => {
     expect(getControlState().isBeltMoving).toBe(false);
   });
 
-  it.each<[string, (workout: Workout) => unknown]>([
+  test.each<[string, (workout: Workout) => unknown]>([
     ['refuses', ({ machine }) => Object.assign(machine.behavior, { refusesCommands: true })],
     [
       'ignores it',
@@ -73,7 +73,7 @@ describe('stopBelt', () => {
     });
   });
 
-  it('reports an accepted stop after which the belt keeps its speed', async () => {
+  test('reports an accepted stop after which the belt keeps its speed', async () => {
     const { machine, machineController, alerts } = await startRun(6);
     await machineController.stopBelt();
     machine.setMetrics({ speedKmh: 6 });
@@ -81,7 +81,7 @@ describe('stopBelt', () => {
     expect(alerts).toEqual(['stopUnconfirmed']);
   });
 
-  it('warns again at End on a machine that has ignored an accepted stop', async () => {
+  test('warns again at End on a machine that has ignored an accepted stop', async () => {
     const { machine, machineController, workoutControls, alerts } = await startRun(6);
     await machineController.stopBelt();
     machine.setMetrics({ speedKmh: 6 });
@@ -90,7 +90,7 @@ describe('stopBelt', () => {
     expect(alerts).toEqual(['stopUnconfirmed', 'stopUnconfirmed']);
   });
 
-  it('accepts a falling speed in place of an answer', async () => {
+  test('accepts a falling speed in place of an answer', async () => {
     const { machineController, alerts } = await startRun(12, {
       machine: { answersCommands: false },
     });
@@ -99,14 +99,14 @@ describe('stopBelt', () => {
     expect(alerts).toEqual([]);
   });
 
-  it('ignores the refusal of a stop that follows a console stop', async () => {
+  test('ignores the refusal of a stop that follows a console stop', async () => {
     const { machine, machineController, alerts } = await startRun(12);
     machine.pressStop();
     await machineController.stopBelt();
     expect(alerts).toEqual([]);
   });
 
-  it('clears the warning at the standstill', async () => {
+  test('clears the warning at the standstill', async () => {
     const { machine, machineController, getControlState } = await startRun(6, {
       machine: { refusesCommands: true },
     });
@@ -127,7 +127,7 @@ describe("a stop during the console's own countdown", () => {
     return workout;
   }
 
-  it.each([true, false])(
+  test.each([true, false])(
     'is repeated when the belt moves with answersCommands %s',
     async (answersCommands) => {
       const { machine, machineController } = await startConsoleCountdown(answersCommands);
@@ -139,7 +139,7 @@ describe("a stop during the console's own countdown", () => {
     },
   );
 
-  it('is not repeated after a reported console start', async () => {
+  test('is not repeated after a reported console start', async () => {
     const { machine, machineController } = await startConsoleCountdown(true);
     await machineController.stopBelt();
     await advanceSeconds(2);
@@ -148,7 +148,7 @@ describe("a stop during the console's own countdown", () => {
     expect(machine.isRunning).toBe(true);
   });
 
-  it('is unconfirmed without an answer, although the speed is 0', async () => {
+  test('is unconfirmed without an answer, although the speed is 0', async () => {
     const { machineController, alerts } = await startConsoleCountdown(false);
     void machineController.stopBelt();
     await advanceSeconds(4);
@@ -157,7 +157,7 @@ describe("a stop during the console's own countdown", () => {
 });
 
 describe('WorkoutControls', () => {
-  it.each(['pauseWorkout', 'endWorkout', 'discardWorkout'] as const)(
+  test.each(['pauseWorkout', 'endWorkout', 'discardWorkout'] as const)(
     '%s stops the belt',
     async (method) => {
       const { machine, workoutControls } = await startRun(6);
@@ -166,7 +166,7 @@ describe('WorkoutControls', () => {
     },
   );
 
-  it('stops the belt of a treadmill that is labelled as an elliptical', async () => {
+  test('stops the belt of a treadmill that is labelled as an elliptical', async () => {
     const { machine, workoutControls, getLiveSession } = await startRun(6, {
       device: { kind: 'elliptical' },
     });
@@ -175,7 +175,7 @@ describe('WorkoutControls', () => {
     expect(machine.isRunning).toBe(false);
   });
 
-  it('pauses with the reason "user" before the machine answers', async () => {
+  test('pauses with the reason "user" before the machine answers', async () => {
     const { workoutControls, getLiveSession } = await startRun(6, {
       machine: { answersCommands: false },
     });
@@ -183,13 +183,13 @@ describe('WorkoutControls', () => {
     expect(getLiveSession().pauseReason).toBe('user');
   });
 
-  it('saves the session and warns when the machine refuses the stop', async () => {
+  test('saves the session and warns when the machine refuses the stop', async () => {
     const { workoutControls, alerts } = await startRun(6, { machine: { refusesCommands: true } });
     expect(await workoutControls.endWorkout()).toMatchObject({ state: 'ended', durationS: 3 });
     expect(alerts).toEqual(['stopUnconfirmed']);
   });
 
-  it('sends no command to a bike', async () => {
+  test('sends no command to a bike', async () => {
     const { machine, workoutControls } = await startWorkout('bike');
     await workoutControls.pauseWorkout();
     await workoutControls.endWorkout();
@@ -198,7 +198,7 @@ describe('WorkoutControls', () => {
 });
 
 describe('automatic events', () => {
-  it('do not stop the belt at a rest, a reconnect or the end of the program', async () => {
+  test('do not stop the belt at a rest, a reconnect or the end of the program', async () => {
     const { machine, machineController } = await startRun(6, {
       segments: [{ durationS: 20, role: 'rest', speedKmh: 0 }],
       machine: { ranges: { speedKmh: { min: 0, max: 20, step: 0.5 } } },
@@ -213,7 +213,7 @@ describe('automatic events', () => {
 });
 
 describe('queued commands', () => {
-  it.each<[string, (workout: Workout) => void]>([
+  test.each<[string, (workout: Workout) => void]>([
     ['"Stop belt"', ({ machineController }) => void machineController.stopBelt()],
     ['a pause', ({ recorder }) => recorder.pauseSession('user')],
     ['a link loss', ({ machine }) => machine.dropLink()],
@@ -232,7 +232,7 @@ describe('queued commands', () => {
   });
 });
 
-it.each(['pressStop', 'pressPause', 'removeSafetyKey'] as const)(
+test.each(['pressStop', 'pressPause', 'removeSafetyKey'] as const)(
   '%s at the console pauses the session',
   async (method) => {
     const { machine, getLiveSession } = await startRun(6);

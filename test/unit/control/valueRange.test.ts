@@ -3,7 +3,7 @@ import { floorToRange, snapToRange, stepValue } from '../../../domain/control/va
 /** The Urevo E1L's range, whose maximum is not on a step. */
 const SPEED_RANGE = { min: 0.96, max: 6.43, step: 0.32 };
 
-it.each([
+test.each([
   { value: 0, snapped: 0.96, floored: 0.96 },
   { value: 2.2, snapped: 2.24, floored: 1.92 },
   { value: 2.24, snapped: 2.24, floored: 2.24 },
@@ -13,7 +13,7 @@ it.each([
   expect(floorToRange(value, SPEED_RANGE)).toBe(floored);
 });
 
-it.each([
+test.each([
   ['speedKmh', 6.4, 1, 6.43, SPEED_RANGE],
   ['speedKmh', 7, 1, undefined, SPEED_RANGE],
   ['speedKmh', 0.5, -1, undefined, SPEED_RANGE],

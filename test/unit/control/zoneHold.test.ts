@@ -1,8 +1,8 @@
 import { calculateNextLoad } from '../../../domain/control/zoneHold';
 import { listHeartRateZones } from '../../../domain/heartRateZones';
 import type { MachineKind } from '../../../domain/machine';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import {
-  advanceSeconds,
   listTargets,
   startRun,
   startWorkout,
@@ -27,7 +27,7 @@ describe('ZoneHold', () => {
     { kind: 'rower', setting: 'resistance' },
     { kind: 'treadmill', setting: 'inclinePct' },
   ] as const)('with $setting', ({ kind, setting }) => {
-    it.each([
+    test.each([
       { maxPowerW: 160, lagS: 60, zone: 2, speedKmh: 3 },
       { maxPowerW: 160, lagS: 20, zone: 4, speedKmh: 5 },
       { maxPowerW: 250, lagS: 40, zone: 1, speedKmh: 4 },
@@ -64,25 +64,25 @@ describe('ZoneHold', () => {
     );
   });
 
-  it('raises the incline by at most 1 % every 20 s', async () => {
+  test('raises the incline by at most 1 % every 20 s', async () => {
     const { machine } = await startHolding('treadmill', 70);
     await advanceSeconds(60);
     expect(listTargets(machine, 'inclinePct')).toEqual([1, 2, 3]);
   });
 
-  it('lowers the load above the zone', async () => {
+  test('lowers the load above the zone', async () => {
     const { machine } = await startHolding('rower', 133);
     await advanceSeconds(40);
     expect(listTargets(machine, 'resistance')).toEqual([7, 6]);
   });
 
-  it('keeps the load in the middle of the zone', async () => {
+  test('keeps the load in the middle of the zone', async () => {
     const { machine } = await startHolding('rower', 123);
     await advanceSeconds(60);
     expect(machine.commands).toEqual([]);
   });
 
-  it('stops raising the load when the heart rate is absent', async () => {
+  test('stops raising the load when the heart rate is absent', async () => {
     const { machine } = await startHolding('rower', 90);
     await advanceSeconds(30);
     machine.setMetrics({ hr: 0 });
@@ -90,14 +90,14 @@ describe('ZoneHold', () => {
     expect(listTargets(machine, 'resistance')).toEqual([9]);
   });
 
-  it('does not raise the load of a user who has stopped', async () => {
+  test('does not raise the load of a user who has stopped', async () => {
     const { machine } = await startHolding('elliptical', 90);
     machine.setEffort(0);
     await advanceSeconds(25);
     expect(machine.commands).toEqual([]);
   });
 
-  it('does not raise a power target that the user does not reach', async () => {
+  test('does not raise a power target that the user does not reach', async () => {
     const { machine } = await startHolding('bike', 90);
     machine.setConsoleTarget('powerW', 200);
     machine.setMetrics({ powerW: 120 });
@@ -105,7 +105,7 @@ describe('ZoneHold', () => {
     expect(machine.commands).toEqual([]);
   });
 
-  it('waits a full interval after a manual change, and continues from it', async () => {
+  test('waits a full interval after a manual change, and continues from it', async () => {
     const { machine } = await startHolding('rower', 90);
     await advanceSeconds(15);
     machine.setConsoleTarget('resistance', 3);
@@ -115,13 +115,13 @@ describe('ZoneHold', () => {
     expect(listTargets(machine, 'resistance')).toEqual([4]);
   });
 
-  it('sends nothing to an uncalibrated treadmill', async () => {
+  test('sends nothing to an uncalibrated treadmill', async () => {
     const { machine } = await startHolding('treadmill', 90, { device: UNCALIBRATED });
     await advanceSeconds(60);
     expect(machine.commands).toEqual([]);
   });
 
-  it('turns off at the end of the session', async () => {
+  test('turns off at the end of the session', async () => {
     const { zoneHold, workoutControls } = await startHolding('bike', 90);
     await workoutControls.discardWorkout();
     expect(zoneHold.store.getState().zone).toBeUndefined();
@@ -129,7 +129,7 @@ describe('ZoneHold', () => {
 });
 
 describe('calculateNextLoad', () => {
-  it.each([
+  test.each([
     { lastHr: 90, expectedResistance: 9 },
     { lastHr: undefined, expectedResistance: undefined },
   ])(

@@ -19,7 +19,7 @@ async function createScanHarness() {
 }
 
 describe('mergeAdvertisement', () => {
-  it.each([
+  test.each([
     ['01 0100', 'treadmill'],
     ['01 0200', 'elliptical'],
     ['01 0400', 'stepClimber'],
@@ -35,7 +35,7 @@ describe('mergeAdvertisement', () => {
     });
   });
 
-  it.each([
+  test.each([
     [['1826', '180d'], 'machine', undefined],
     [['1818'], 'machine', 'bike'],
     [['1816', '180d'], 'machine', 'bike'],
@@ -48,12 +48,12 @@ describe('mergeAdvertisement', () => {
     expect(device).toMatchObject({ category, kind });
   });
 
-  it('classifies a name that starts with MCF- as a bike', () => {
+  test('classifies a name that starts with MCF- as a bike', () => {
     const device = mergeAdvertisement(undefined, buildAdvertisement({ name: 'mcf-01' }));
     expect(device).toMatchObject({ category: 'machine', kind: 'bike' });
   });
 
-  it('combines a service and a name from separate packets', () => {
+  test('combines a service and a name from separate packets', () => {
     const device = mergeAdvertisement(undefined, buildAdvertisement({ serviceUuids: ['1818'] }));
     const mergedDevice = mergeAdvertisement(device, buildAdvertisement({ name: 'Pedal' }));
     expect(mergedDevice).toMatchObject({ name: 'Pedal', category: 'machine', kind: 'bike' });
@@ -61,7 +61,7 @@ describe('mergeAdvertisement', () => {
 });
 
 describe('BleDeviceScanner', () => {
-  it('lists remembered devices first, under their stored name', async () => {
+  test('lists remembered devices first, under their stored name', async () => {
     const { transport, manager, connectMachine, runScan } = await createScanHarness();
     transport.addMachine('rower', { name: 'Rower' });
     const bike = await connectMachine();
@@ -73,13 +73,13 @@ describe('BleDeviceScanner', () => {
     ]);
   });
 
-  it('omits a device with neither a name nor a known service', async () => {
+  test('omits a device with neither a name nor a known service', async () => {
     const { transport, runScan } = await createScanHarness();
     transport.addDevice({ services: {} });
     expect((await runScan()).devices).toEqual([]);
   });
 
-  it('lists at most 50 other devices, and still a machine after them', async () => {
+  test('lists at most 50 other devices, and still a machine after them', async () => {
     const { transport, runScan } = await createScanHarness();
     for (let index = 0; index < 60; index += 1) transport.addDevice({ name: 'Lamp', services: {} });
     transport.addMachine('bike');
@@ -87,7 +87,7 @@ describe('BleDeviceScanner', () => {
     expect(devices.findIndex(({ category }) => category === 'machine')).toBe(50);
   });
 
-  it('updates a signal strength at most every 2 s', async () => {
+  test('updates a signal strength at most every 2 s', async () => {
     const { transport, scanner, runScan } = await createScanHarness();
     transport.addMachine('bike');
     await runScan();
@@ -97,26 +97,26 @@ describe('BleDeviceScanner', () => {
     expect(onChange).toHaveBeenCalledTimes(5);
   });
 
-  it('times out after 20 s with only a strap in range', async () => {
+  test('times out after 20 s with only a strap in range', async () => {
     const { transport, runScan } = await createScanHarness();
     transport.addStrap();
     expect((await runScan(20_000)).status).toBe('timedOut');
     expect(transport.countScans()).toBe(0);
   });
 
-  it('does not time out once a machine has advertised', async () => {
+  test('does not time out once a machine has advertised', async () => {
     const { transport, runScan } = await createScanHarness();
     transport.addMachine('bike');
     expect((await runScan(30_000)).status).toBe('scanning');
   });
 
-  it('reports a denied permission', async () => {
+  test('reports a denied permission', async () => {
     const { bluetoothAccess, runScan } = await createScanHarness();
     bluetoothAccess.permissionState = 'denied';
     expect((await runScan()).status).toBe('permissionDenied');
   });
 
-  it.each([
+  test.each([
     ['off', 'bluetoothOff'],
     ['unauthorized', 'permissionDenied'],
     ['unsupported', 'unsupported'],
@@ -126,13 +126,13 @@ describe('BleDeviceScanner', () => {
     expect((await runScan(30_000)).status).toBe(expected);
   });
 
-  it.each(['locationOff', 'failed'] as const)('reports scan failure %s', async (failure) => {
+  test.each(['locationOff', 'failed'] as const)('reports scan failure %s', async (failure) => {
     const { transport, runScan } = await createScanHarness();
     transport.scanFailure = failure;
     expect((await runScan(30_000)).status).toBe(failure);
   });
 
-  it('starts scanning when Bluetooth turns on', async () => {
+  test('starts scanning when Bluetooth turns on', async () => {
     const { transport, runScan, getScanState } = await createScanHarness();
     transport.addMachine('bike');
     transport.setAdapterState('off');
@@ -142,13 +142,13 @@ describe('BleDeviceScanner', () => {
     expect(getScanState()).toMatchObject({ status: 'scanning', devices: [{ kind: 'bike' }] });
   });
 
-  it('runs one scan after overlapping starts', async () => {
+  test('runs one scan after overlapping starts', async () => {
     const { transport, runScan } = await createScanHarness();
     await Promise.all([runScan(), runScan()]);
     expect(transport.countScans()).toBe(1);
   });
 
-  it('does not scan when it is stopped during the permission prompt', async () => {
+  test('does not scan when it is stopped during the permission prompt', async () => {
     const { transport, scanner, runScan } = await createScanHarness();
     const scanning = runScan();
     scanner.stopScan();

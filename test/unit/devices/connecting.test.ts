@@ -3,7 +3,7 @@ import { createDeviceHarness } from './createDeviceHarness';
 const AMBIGUOUS_MACHINE = { name: 'Console', services: { '1826': ['2acd', '2ace', '2ad2'] } };
 
 describe('connectDevice', () => {
-  it('publishes the connected machine', async () => {
+  test('publishes the connected machine', async () => {
     const { transport, connectDevice, getState } = await createDeviceHarness();
     expect(await connectDevice(transport.addMachine('rower'))).toEqual({
       type: 'machineConnected',
@@ -11,7 +11,7 @@ describe('connectDevice', () => {
     expect(getState().machine).toMatchObject({ machineKind: 'rower', status: 'connected' });
   });
 
-  it('remembers the device', async () => {
+  test('remembers the device', async () => {
     const { manager, connectMachine } = await createDeviceHarness();
     const { id } = await connectMachine('bike', { name: 'Bike' });
     expect(await manager.listDevices()).toMatchObject([
@@ -26,13 +26,13 @@ describe('connectDevice', () => {
     ]);
   });
 
-  it('connects although the device cannot be stored', async () => {
+  test('connects although the device cannot be stored', async () => {
     const { transport, database, connectDevice } = await createDeviceHarness();
     await database.runScript('PRAGMA query_only = ON');
     expect(await connectDevice(transport.addMachine('bike'))).toEqual({ type: 'machineConnected' });
   });
 
-  it('identifies a strap that advertises no service, and keeps the machine', async () => {
+  test('identifies a strap that advertises no service, and keeps the machine', async () => {
     const { transport, connectDevice, connectMachine } = await createDeviceHarness();
     const bike = await connectMachine();
     const strap = transport.addStrap({ serviceUuids: [] });
@@ -40,7 +40,7 @@ describe('connectDevice', () => {
     expect(bike.isConnected).toBe(true);
   });
 
-  it('cancels the attempt after 15 s', async () => {
+  test('cancels the attempt after 15 s', async () => {
     const { transport, connectDevice } = await createDeviceHarness();
     const bike = transport.addMachine('bike');
     bike.powerOff();
@@ -50,14 +50,14 @@ describe('connectDevice', () => {
     expect(transport.countPendingConnections()).toBe(0);
   });
 
-  it('disconnects an unsupported device', async () => {
+  test('disconnects an unsupported device', async () => {
     const { transport, connectDevice } = await createDeviceHarness();
     const lamp = transport.addDevice({ name: 'Lamp', services: { fff0: ['fff1'] } });
     expect(await connectDevice(lamp)).toEqual({ type: 'failed', reason: 'unsupportedDevice' });
     expect(lamp.isConnected).toBe(false);
   });
 
-  it('fails when the link is lost during the setup', async () => {
+  test('fails when the link is lost during the setup', async () => {
     const { transport, connectDevice } = await createDeviceHarness();
     const machine = transport.addDevice(AMBIGUOUS_MACHINE);
     const result = connectDevice(machine);
@@ -67,7 +67,7 @@ describe('connectDevice', () => {
     expect(await result).toEqual({ type: 'failed', reason: 'error' });
   });
 
-  it('makes one attempt for repeated calls', async () => {
+  test('makes one attempt for repeated calls', async () => {
     const { transport, connectDevice } = await createDeviceHarness();
     const bike = transport.addMachine('bike');
     await Promise.all([connectDevice(bike), connectDevice(bike)]);
@@ -75,13 +75,13 @@ describe('connectDevice', () => {
     expect(transport.connectionAttemptCount).toBe(1);
   });
 
-  it('replaces the previous machine', async () => {
+  test('replaces the previous machine', async () => {
     const { connectMachine } = await createDeviceHarness();
     const machines = [await connectMachine('bike'), await connectMachine('rower')];
     expect(machines.map(({ isConnected }) => isConnected)).toEqual([false, true]);
   });
 
-  it('does not replace the machine of an open session', async () => {
+  test('does not replace the machine of an open session', async () => {
     const { manager, connectMachine } = await createDeviceHarness();
     const bike = await connectMachine('bike');
     manager.keepMachineConnected(bike.id);
@@ -89,7 +89,7 @@ describe('connectDevice', () => {
     expect([bike.isConnected, rower.isConnected]).toEqual([true, false]);
   });
 
-  it('does not replace a machine whose session opens during the setup', async () => {
+  test('does not replace a machine whose session opens during the setup', async () => {
     const { transport, manager, connectDevice, connectMachine } = await createDeviceHarness();
     const bike = await connectMachine('bike');
     const rower = transport.addMachine('rower', { extraDataKinds: ['bike'] });
@@ -102,14 +102,14 @@ describe('connectDevice', () => {
 });
 
 describe('machine kind', () => {
-  it('is required when nothing identifies it', async () => {
+  test('is required when nothing identifies it', async () => {
     const { transport, connectDevice } = await createDeviceHarness();
     const result = connectDevice(transport.addDevice(AMBIGUOUS_MACHINE));
     await jest.advanceTimersByTimeAsync(2500);
     expect(await result).toEqual({ type: 'kindRequired' });
   });
 
-  it('is the stored choice of the user on later connections', async () => {
+  test('is the stored choice of the user on later connections', async () => {
     const { transport, manager, connectDevice, getState } = await createDeviceHarness();
     const machine = transport.addDevice(AMBIGUOUS_MACHINE);
     await connectDevice(machine, 'elliptical');
@@ -118,7 +118,7 @@ describe('machine kind', () => {
     expect(getState().machine?.machineKind).toBe('elliptical');
   });
 
-  it.each([
+  test.each([
     { isSilent: false, expected: 'rower' },
     { isSilent: true, expected: 'bike' },
   ])(
@@ -134,14 +134,14 @@ describe('machine kind', () => {
     },
   );
 
-  it('still reports the belt of a treadmill that is labelled as another kind', async () => {
+  test('still reports the belt of a treadmill that is labelled as another kind', async () => {
     const { manager, connectMachine, getState } = await createDeviceHarness();
     const { id } = await connectMachine('treadmill');
     await manager.updateDevice(id, { kind: 'bike', isKindConfirmed: true });
     expect(getState().machine?.capabilities.hasBelt).toBe(true);
   });
 
-  it('does not change during a session', async () => {
+  test('does not change during a session', async () => {
     const { manager, connectMachine, getState } = await createDeviceHarness();
     const { id } = await connectMachine('treadmill');
     manager.keepMachineConnected(id);
@@ -151,7 +151,7 @@ describe('machine kind', () => {
 });
 
 describe('device settings', () => {
-  it('are kept across connections', async () => {
+  test('are kept across connections', async () => {
     const { manager, connectDevice, connectMachine, getState } = await createDeviceHarness();
     const treadmill = await connectMachine('treadmill');
     const settings = {
@@ -169,13 +169,13 @@ describe('device settings', () => {
     expect(getState().machine?.device).toMatchObject(settings);
   });
 
-  it('default to those of the name rule', async () => {
+  test('default to those of the name rule', async () => {
     const { connectMachine, getState } = await createDeviceHarness();
     await connectMachine('treadmill', { name: 'JFTM T202' });
     expect(getState().machine?.device.commandSpeedUnit).toBe('mph');
   });
 
-  it('do not affect the protocol of a renamed MCF bike', async () => {
+  test('do not affect the protocol of a renamed MCF bike', async () => {
     const { transport, manager, connectDevice } = await createDeviceHarness();
     const bike = transport.addMcfBike();
     await connectDevice(bike);
@@ -190,7 +190,7 @@ describe('device settings', () => {
     expect(result).toEqual({ type: 'machineConnected' });
   });
 
-  it('apply a new resistance format to the next command', async () => {
+  test('apply a new resistance format to the next command', async () => {
     const { manager, connectMachine } = await createDeviceHarness();
     const bike = await connectMachine('bike', { resistanceFormat: 'uint8Levels' });
     void manager.updateDevice(bike.id, { resistanceFormat: 'uint8Levels' });
@@ -199,7 +199,7 @@ describe('device settings', () => {
   });
 
   // qdomyos-zwift #4210, Bowflex T9
-  it('convert a speed reported in mph, and omit the distance counter', async () => {
+  test('convert a speed reported in mph, and omit the distance counter', async () => {
     const { manager, connectMachine, readings } = await createDeviceHarness();
     const treadmill = await connectMachine('treadmill');
     await manager.updateDevice(treadmill.id, { dataSpeedUnit: 'mph' });
@@ -207,7 +207,7 @@ describe('device settings', () => {
     expect(readings).toStrictEqual([{ speedKmh: expect.closeTo(8.047) }]);
   });
 
-  it('convert a speed target reported in mph', async () => {
+  test('convert a speed target reported in mph', async () => {
     const { manager, connectMachine, events } = await createDeviceHarness();
     const treadmill = await connectMachine('treadmill');
     await manager.updateDevice(treadmill.id, { dataSpeedUnit: 'mph' });
@@ -217,7 +217,7 @@ describe('device settings', () => {
 });
 
 describe('forgetDevice', () => {
-  it('deletes and disconnects a machine', async () => {
+  test('deletes and disconnects a machine', async () => {
     const { manager, connectMachine } = await createDeviceHarness();
     const bike = await connectMachine();
     await manager.forgetDevice(bike.id);
@@ -225,7 +225,7 @@ describe('forgetDevice', () => {
     expect(bike.isConnected).toBe(false);
   });
 
-  it('keeps the machine of an open session connected', async () => {
+  test('keeps the machine of an open session connected', async () => {
     const { manager, connectMachine } = await createDeviceHarness();
     const bike = await connectMachine();
     manager.keepMachineConnected(bike.id);

@@ -7,7 +7,7 @@ function listNotifications(log: string) {
 }
 
 describe('packet log', () => {
-  it('replays to the same readings through the real link', async () => {
+  test('replays to the same readings through the real link', async () => {
     const original = await createDeviceHarness();
     await original.connectMachine('rower', { name: 'WHIPR 0A3E01' });
     await jest.advanceTimersByTimeAsync(10_000);
@@ -22,13 +22,13 @@ describe('packet log', () => {
     expect(replay.readings).toEqual(original.readings);
   });
 
-  it('holds neither the address nor a name that contains it', async () => {
+  test('holds neither the address nor a name that contains it', async () => {
     const { manager, connectMachine } = await createDeviceHarness();
     await connectMachine('bike', { name: 'FS-0A3E01' });
     expect(manager.exportPacketLog()).not.toMatch(/0A:?3E:?01/i);
   });
 
-  it('keeps the reads and the latest packets, in order, when it is full', async () => {
+  test('keeps the reads and the latest packets, in order, when it is full', async () => {
     const { manager, connectMachine } = await createDeviceHarness();
     const bike = await connectMachine();
     for (let index = 0; index < MAX_PACKET_COUNT + 5; index += 1) {
@@ -41,14 +41,14 @@ describe('packet log', () => {
     expect(log).toMatch(/"2acc".*"read"/);
   });
 
-  it('holds each packet once after kind detection', async () => {
+  test('holds each packet once after kind detection', async () => {
     const { manager, connectMachine } = await createDeviceHarness();
     void connectMachine('rower', { extraDataKinds: ['bike'] });
     await jest.advanceTimersByTimeAsync(5000);
     expect(listNotifications(manager.exportPacketLog())).toHaveLength(5);
   });
 
-  it('holds the packets of a strap only while the machine is connected', async () => {
+  test('holds the packets of a strap only while the machine is connected', async () => {
     const { manager, connectMachine, connectStrap } = await createDeviceHarness();
     await connectStrap();
     await connectMachine();
@@ -59,7 +59,7 @@ describe('packet log', () => {
     expect(notifications.map((packet) => packet.characteristicUuid)).toEqual(['2a37', '2ad2']);
   });
 
-  it('lists the characteristics of an unsupported device', async () => {
+  test('lists the characteristics of an unsupported device', async () => {
     const { transport, manager, connectDevice } = await createDeviceHarness();
     await connectDevice(transport.addDevice({ name: 'FS-1', services: { fff0: ['fff1'] } }));
     expect(JSON.parse(manager.exportPacketLog())).toEqual({

@@ -20,14 +20,14 @@ async function rememberStraps(strapCount: number) {
 }
 
 describe('machine', () => {
-  it('is removed at link loss unless it is kept', async () => {
+  test('is removed at link loss unless it is kept', async () => {
     const { connectMachine, getState } = await createDeviceHarness();
     (await connectMachine()).dropLink();
     await jest.advanceTimersByTimeAsync(10_000);
     expect(getState().machine).toBeUndefined();
   });
 
-  it('reconnects without a timer, and delivers readings again', async () => {
+  test('reconnects without a timer, and delivers readings again', async () => {
     const { clock, machine, events, readings } = await keepMachineConnected();
     clock.suspendTimers();
     machine.dropLink();
@@ -36,7 +36,7 @@ describe('machine', () => {
     expect(readings).toHaveLength(2);
   });
 
-  it('gets one attempt at a time, every 5 s, while it is out of range', async () => {
+  test('gets one attempt at a time, every 5 s, while it is out of range', async () => {
     const { transport, machine } = await keepMachineConnected();
     machine.powerOff();
     await jest.advanceTimersByTimeAsync(59_000);
@@ -44,7 +44,7 @@ describe('machine', () => {
     expect(transport.countPendingConnections()).toBe(1);
   });
 
-  it('gets an attempt every 5 s while attempts fail at once', async () => {
+  test('gets an attempt every 5 s while attempts fail at once', async () => {
     const { transport, machine } = await keepMachineConnected();
     machine.refusesConnections = true;
     machine.dropLink();
@@ -52,7 +52,7 @@ describe('machine', () => {
     expect(transport.connectionAttemptCount).toBe(12);
   });
 
-  it('gets one pending attempt where the system supports it', async () => {
+  test('gets one pending attempt where the system supports it', async () => {
     const { transport, machine, getState } = await keepMachineConnected();
     transport.supportsPendingConnection = true;
     machine.powerOff();
@@ -63,7 +63,7 @@ describe('machine', () => {
     expect(getState().machine?.status).toBe('connected');
   });
 
-  it('reconnects although its service discovery takes 8 s', async () => {
+  test('reconnects although its service discovery takes 8 s', async () => {
     const { transport, machine, getState } = await keepMachineConnected();
     const connectDevice = transport.connectDevice.bind(transport);
     const connectSlowly: BleTransport['connectDevice'] = async (id, signal, onRadioConnected) => {
@@ -77,7 +77,7 @@ describe('machine', () => {
     expect(getState().machine?.status).toBe('connected');
   });
 
-  it('gets a new control request, and no start, after a reconnect', async () => {
+  test('gets a new control request, and no start, after a reconnect', async () => {
     const { manager, machine } = await keepMachineConnected('treadmill');
     await manager.sendCommand({ type: 'setTarget', setting: 'inclinePct', value: 2 });
     machine.dropLink();
@@ -89,13 +89,13 @@ describe('machine', () => {
     ]);
   });
 
-  it('rejects a command while it is reconnecting', async () => {
+  test('rejects a command while it is reconnecting', async () => {
     const { manager, machine } = await keepMachineConnected('treadmill');
     machine.powerOff();
     expect(await manager.sendCommand({ type: 'start' })).toBe('rejected');
   });
 
-  it('gets no attempt while Bluetooth is off', async () => {
+  test('gets no attempt while Bluetooth is off', async () => {
     const { transport, getState } = await keepMachineConnected();
     transport.setAdapterState('off');
     await jest.advanceTimersByTimeAsync(20_000);
@@ -103,7 +103,7 @@ describe('machine', () => {
     expect(transport.connectionAttemptCount).toBe(0);
   });
 
-  it('reconnects as soon as Bluetooth is on again', async () => {
+  test('reconnects as soon as Bluetooth is on again', async () => {
     const { transport, getState } = await keepMachineConnected();
     transport.setAdapterState('off');
     transport.setAdapterState('on');
@@ -111,7 +111,7 @@ describe('machine', () => {
     expect(getState()).toMatchObject({ isBluetoothOff: false, machine: { status: 'connected' } });
   });
 
-  it('reports one reconnect when the user connects it between attempts', async () => {
+  test('reports one reconnect when the user connects it between attempts', async () => {
     const { machine, connectDevice, events } = await keepMachineConnected();
     machine.refusesConnections = true;
     machine.dropLink();
@@ -122,7 +122,7 @@ describe('machine', () => {
     expect(events).toEqual([{ type: 'disconnected' }, { type: 'reconnected' }]);
   });
 
-  it('is connected from its stored record by keepMachineConnected', async () => {
+  test('is connected from its stored record by keepMachineConnected', async () => {
     const { manager, machine, events } = await keepMachineConnected();
     await manager.disconnectMachine();
     manager.keepMachineConnected(machine.id);
@@ -130,7 +130,7 @@ describe('machine', () => {
     expect(events).toEqual([{ type: 'reconnected' }]);
   });
 
-  it.each(['disconnectMachine', 'dispose'] as const)(
+  test.each(['disconnectMachine', 'dispose'] as const)(
     'has no attempt or timer after %s',
     async (method) => {
       const { transport, manager, machine } = await keepMachineConnected();
@@ -144,7 +144,7 @@ describe('machine', () => {
 });
 
 describe('strap', () => {
-  it('reports its heart rate, and undefined at link loss', async () => {
+  test('reports its heart rate, and undefined at link loss', async () => {
     const { connectStrap, heartRates } = await createDeviceHarness();
     const strap = await connectStrap();
     await jest.advanceTimersByTimeAsync(2000);
@@ -152,7 +152,7 @@ describe('strap', () => {
     expect(heartRates).toEqual([140, 140, undefined]);
   });
 
-  it('publishes the battery level that it reads and is notified of', async () => {
+  test('publishes the battery level that it reads and is notified of', async () => {
     const { connectStrap, getState } = await createDeviceHarness();
     const strap = await connectStrap();
     expect(getState().strap?.batteryPct).toBe(55);
@@ -160,14 +160,14 @@ describe('strap', () => {
     expect(getState().strap?.batteryPct).toBe(54);
   });
 
-  it('connects although the battery read fails', async () => {
+  test('connects although the battery read fails', async () => {
     const { transport, connectDevice } = await createDeviceHarness();
     const strap = transport.addStrap();
     strap.readValues.delete('2a19');
     expect(await connectDevice(strap)).toEqual({ type: 'strapConnected' });
   });
 
-  it('reconnects while a machine is connected', async () => {
+  test('reconnects while a machine is connected', async () => {
     const { connectStrap, getState } = await keepMachineConnected();
     const strap = await connectStrap();
     strap.powerOff();
@@ -178,7 +178,7 @@ describe('strap', () => {
     expect(getState().strap?.status).toBe('connected');
   });
 
-  it('is removed at link loss when no machine is connected', async () => {
+  test('is removed at link loss when no machine is connected', async () => {
     const { connectStrap, getState } = await createDeviceHarness();
     (await connectStrap()).dropLink();
     await jest.advanceTimersByTimeAsync(10_000);
@@ -187,14 +187,14 @@ describe('strap', () => {
 });
 
 describe('remembered strap', () => {
-  it('connects when a machine connects', async () => {
+  test('connects when a machine connects', async () => {
     const { strap, connectMachine } = await rememberStraps(1);
     await connectMachine();
     await jest.advanceTimersByTimeAsync(0);
     expect(strap.isConnected).toBe(true);
   });
 
-  it.each([false, true])(
+  test.each([false, true])(
     'is found beside an absent one, with pending connections %s',
     async (isSupported) => {
       const { transport, strap, straps, connectMachine } = await rememberStraps(2);
@@ -207,7 +207,7 @@ describe('remembered strap', () => {
     },
   );
 
-  it('gets no attempt after the machine disconnects', async () => {
+  test('gets no attempt after the machine disconnects', async () => {
     const { transport, manager, strap, connectMachine } = await rememberStraps(1);
     strap.powerOff();
     await connectMachine();
@@ -217,7 +217,7 @@ describe('remembered strap', () => {
     expect([transport.countPendingConnections(), jest.getTimerCount()]).toEqual([0, 0]);
   });
 
-  it('gets no attempt while the machine is reconnecting', async () => {
+  test('gets no attempt while the machine is reconnecting', async () => {
     const { transport, manager, strap, connectMachine } = await rememberStraps(1);
     strap.powerOff();
     const bike = await connectMachine();
@@ -227,7 +227,7 @@ describe('remembered strap', () => {
     expect(transport.countPendingConnections()).toBe(1);
   });
 
-  it('gets no attempt after it is forgotten', async () => {
+  test('gets no attempt after it is forgotten', async () => {
     const { manager, strap, connectMachine } = await rememberStraps(1);
     strap.powerOff();
     await connectMachine();
@@ -246,7 +246,7 @@ describe('scan during a reconnect', () => {
     return harness;
   }
 
-  it.each([
+  test.each([
     [19_999, 1],
     [20_000, 0],
   ])('%i ms after Bluetooth is on again, the scan count is %i', async (delayMs, expectedCount) => {
@@ -255,13 +255,13 @@ describe('scan during a reconnect', () => {
     expect(transport.countScans()).toBe(expectedCount);
   });
 
-  it('stops with disconnectMachine', async () => {
+  test('stops with disconnectMachine', async () => {
     const { manager, transport } = await restartBluetooth();
     await manager.disconnectMachine();
     expect(transport.countScans()).toBe(0);
   });
 
-  it('starts for a machine that is connected from its stored record', async () => {
+  test('starts for a machine that is connected from its stored record', async () => {
     const { manager, machine, transport } = await keepMachineConnected();
     await manager.disconnectMachine();
     manager.keepMachineConnected(machine.id);
@@ -269,7 +269,7 @@ describe('scan during a reconnect', () => {
     expect(transport.countScans()).toBe(1);
   });
 
-  it('does not start for a link loss while Bluetooth stays on', async () => {
+  test('does not start for a link loss while Bluetooth stays on', async () => {
     const { machine, transport } = await keepMachineConnected();
     machine.powerOff();
     await jest.advanceTimersByTimeAsync(0);

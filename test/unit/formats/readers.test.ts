@@ -12,29 +12,29 @@ import { ignoreProgress } from './buildExportCase';
 const encodeText = (text: string) => new TextEncoder().encode(text);
 
 describe('parseXml', () => {
-  it('decodes entities and character references once', () => {
+  test('decodes entities and character references once', () => {
     const root = parseXml(encodeText('<a name="&#233;&amp;">&amp;lt; &#x41;</a>'));
     expect(root).toEqual({ name: 'a', attributes: { name: 'é&' }, children: [], text: '&lt; A' });
   });
 
-  it('reports the line of a mismatched tag', () => {
+  test('reports the line of a mismatched tag', () => {
     expect(() => parseXml(encodeText('<a>\n</b></a>'))).toThrow(
       expect.objectContaining({ lineNumber: 2 }) as Error,
     );
   });
 
-  it('does not expand a declared entity', () => {
+  test('does not expand a declared entity', () => {
     const markup = '<!DOCTYPE a [<!ENTITY x "x"><!ENTITY y "&x;&x;">]><a>&y;</a>';
     expect(parseXml(encodeText(markup)).text).toBe('&y;');
   });
 
-  it('decodes a character that a chunk boundary splits', async () => {
+  test('decodes a character that a chunk boundary splits', async () => {
     const text = 'é'.repeat(20_000);
     const root = await parseXmlInChunks(encodeText(`<a>${text}</a>`), ignoreProgress, () => false);
     expect(root.text).toBe(text);
   });
 
-  it.each([
+  test.each([
     ['a control character', '<a>\u0001<b/></a>'],
     ['"<" in an attribute', '<a message="cadence < 60"><b/></a>'],
     ['an HTML entity', '<a>&nbsp;<b/></a>'],
@@ -42,7 +42,7 @@ describe('parseXml', () => {
     expect(parseXml(encodeText(markup)).children).toMatchObject([{ name: 'b' }]);
   });
 
-  it.each([
+  test.each([
     ['an empty document', ''],
     ['a comment with an ambiguous end', '<a><!-- x ---><b/><!-- y --></a>'],
     ['two root elements', '<a/><a/>'],
@@ -58,7 +58,7 @@ describe('readTcx', () => {
   const markup = buildTcx([buildLap({ trackpoints: [buildTrackpoint(1, values)] })]);
   const readMarkup = (text: string) => readTcx(encodeText(text), ignoreProgress);
 
-  it.each([
+  test.each([
     ['no variation', markup],
     ['a byte order mark and leading spaces', `\ufeff    ${markup}`],
     ['a prefix on every element', markup.replace(/<(\/?)(?=\w)/g, '<$1tcx:')],
@@ -82,7 +82,7 @@ describe('readTcx', () => {
     ]);
   });
 
-  it('sums the laps and reads the time between them as a pause', async () => {
+  test('sums the laps and reads the time between them as a pause', async () => {
     const pauses = [
       { startTimeMs: TCX_START_TIME_MS + 60_000, endTimeMs: TCX_START_TIME_MS + 100_000 },
     ];
@@ -91,12 +91,12 @@ describe('readTcx', () => {
     ]);
   });
 
-  it('has no duration when one lap lacks its time', async () => {
+  test('has no duration when one lap lacks its time', async () => {
     const laps = buildLap() + buildLap({ offsetS: 60 }).replace('>60<', '><');
     expect(await readMarkup(buildTcx([laps]))).toMatchObject([{ durationS: undefined }]);
   });
 
-  it.each([
+  test.each([
     ['a truncated file', markup.slice(0, -40), { reason: 'damaged' }],
     ['GPX', '<gpx/>', { reason: 'notActivity' }],
     ['plain text', 'time,power', { reason: 'notActivity' }],
@@ -116,7 +116,7 @@ describe('readTcx', () => {
     await expect(readMarkup(text)).rejects.toMatchObject(expectedError);
   });
 
-  it.each([
+  test.each([
     ['2027-02-01T17:00:00.2500000Z', '2027-02-01T17:00:00.250Z', undefined],
     ['2027-02-01T17:00:00-03:30', '2027-02-01T20:30:00Z', -210],
     ['2027-02-01 17:00:00+0545', '2027-02-01T11:15:00Z', 345],
@@ -166,7 +166,7 @@ describe('readFit', () => {
     return encoder.close();
   }
 
-  it.each([
+  test.each([
     ['walking', 11, 0, 'treadmill'],
     ['cycling/virtual_activity', 2, 58, 'bike'],
     ['fitness_equipment/indoor_rowing', 4, 14, 'rower'],
@@ -178,7 +178,7 @@ describe('readFit', () => {
     ]);
   });
 
-  it('reads a pause from the first timer stop to the next start', async () => {
+  test('reads a pause from the first timer stop to the next start', async () => {
     const events = [
       buildTimerEvent(0, 0),
       buildTimerEvent(10, 1),
@@ -191,7 +191,7 @@ describe('readFit', () => {
     ]);
   });
 
-  it('splits a multisport file by session, without the transition', async () => {
+  test('splits a multisport file by session, without the transition', async () => {
     const bytes = encodeFit(
       buildRecord(1, 101),
       buildRecord(61, 102),
@@ -206,7 +206,7 @@ describe('readFit', () => {
     ]);
   });
 
-  it('reads chained files', async () => {
+  test('reads chained files', async () => {
     const bytes = new Uint8Array([
       ...encodeFit(buildFitSession(0, 2)),
       ...encodeFit(buildFitSession(600, 1)),
@@ -214,20 +214,20 @@ describe('readFit', () => {
     expect(await readFit(bytes)).toHaveLength(2);
   });
 
-  it('sums the laps of a file without a session', async () => {
+  test('sums the laps of a file without a session', async () => {
     const lap: Message = [19, {}, { 8: 30_000, 9: 25_000 }];
     expect(await readFit(encodeFit(buildRecord(0), lap, lap))).toMatchObject([
       { durationS: 60, distanceM: 500 },
     ]);
   });
 
-  it('rejects a course', async () => {
+  test('rejects a course', async () => {
     await expect(readFit(encodeFit([0, { 0: 6 }], buildRecord(0)))).rejects.toMatchObject({
       reason: 'noActivity',
     });
   });
 
-  it('rejects any flipped bit or truncation', async () => {
+  test('rejects any flipped bit or truncation', async () => {
     const bytes = encodeFit(buildRecord(0), buildFitSession(0, 2));
     const property = fc.asyncProperty(
       fc.nat(bytes.length - 1),

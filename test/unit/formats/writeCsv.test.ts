@@ -10,7 +10,7 @@ async function exportCsv({ session, samples }: ExportCase) {
 }
 
 describe('writeCsv', () => {
-  it('writes a sample in local time and metric units', async () => {
+  test('writes a sample in local time and metric units', async () => {
     expect((await exportCsv(buildExportCase('treadmill')))[0]).toEqual({
       time: '2027-03-10T08:00:01+01:00',
       duration_s: '1',
@@ -27,7 +27,7 @@ describe('writeCsv', () => {
     });
   });
 
-  it('leaves the cell of an absent value empty', async () => {
+  test('leaves the cell of an absent value empty', async () => {
     expect((await exportCsv(buildExportCase('bike')))[5]).toMatchObject({
       power_w: '',
       cadence_rpm: '',
@@ -35,14 +35,14 @@ describe('writeCsv', () => {
     });
   });
 
-  it('ends with the totals', async () => {
+  test('ends with the totals', async () => {
     const rows = await exportCsv(buildSessionWithSamples({ durationS: 600 }));
     expect(rows.slice(599)).toMatchObject([
       { duration_s: '600', distance_m: '4500', energy_kcal: '90' },
     ]);
   });
 
-  it.each([
+  test.each([
     ['=1+1', "'=1+1"],
     ['@SUM(A1)\nB', "'@SUM(A1)\nB"],
     ['Bike, "big"', 'Bike, "big"'],

@@ -74,7 +74,7 @@ describe.each(KIND_CASES)(
       hr: sample.hr,
     }));
 
-    it('writes FIT records equal to the samples', async () => {
+    test('writes FIT records equal to the samples', async () => {
       const { records = [] } = await exportFit(exportCase);
       const points = records.map((record) => ({
         timeMs: record.timestamp?.getTime(),
@@ -87,7 +87,7 @@ describe.each(KIND_CASES)(
       expect(points).toEqual(expectedPoints);
     });
 
-    it('writes the sport and the totals to the FIT session and lap', async () => {
+    test('writes the sport and the totals to the FIT session and lap', async () => {
       const [sport, subSport] = fitSport.split('/');
       const summary = {
         sport,
@@ -106,7 +106,7 @@ describe.each(KIND_CASES)(
       expect(await exportFit(exportCase)).toMatchObject({ sessions: [summary], laps: [summary] });
     });
 
-    it('writes TCX trackpoints equal to the samples', async () => {
+    test('writes TCX trackpoints equal to the samples', async () => {
       const points = listElements(await exportTcx(exportCase), 'Trackpoint').map((trackpoint) => ({
         timeMs: Date.parse(listElements(trackpoint, 'Time')[0]!.textContent!),
         distanceM: readNumber(trackpoint, 'DistanceMeters'),
@@ -118,7 +118,7 @@ describe.each(KIND_CASES)(
       expect(points).toEqual(expectedPoints);
     });
 
-    it('writes the sport and the totals to the TCX activity', async () => {
+    test('writes the sport and the totals to the TCX activity', async () => {
       const [activity] = listElements(await exportTcx(exportCase), 'Activity');
       const names = [
         'TotalTimeSeconds',
@@ -142,7 +142,7 @@ describe.each(KIND_CASES)(
 );
 
 describe('writeFit', () => {
-  it('writes the file_id and activity messages that upload services require', async () => {
+  test('writes the file_id and activity messages that upload services require', async () => {
     expect(await exportFit(buildExportCase('bike'))).toMatchObject({
       file_ids: [
         {
@@ -160,7 +160,7 @@ describe('writeFit', () => {
     });
   });
 
-  it('stops and starts the timer around a pause', async () => {
+  test('stops and starts the timer around a pause', async () => {
     const { events = [] } = await exportFit(buildExportCase('bike'));
     expect(
       events.map((event) => [event.event_type, event.timestamp?.toISOString().slice(11, 19)]),
@@ -172,12 +172,12 @@ describe('writeFit', () => {
     ]);
   });
 
-  it('writes incline, resistance and energy', async () => {
+  test('writes incline, resistance and energy', async () => {
     const { records } = await exportFit(buildExportCase('elliptical'));
     expect(records?.at(-1)).toMatchObject({ grade: -1.5, resistance: 7, calories: 8 });
   });
 
-  it('writes odd step values as fractional strides', async () => {
+  test('writes odd step values as fractional strides', async () => {
     const summary = {
       avg_cadence: 85,
       avg_fractional_cadence: 0.5,
@@ -197,7 +197,7 @@ describe('writeFit', () => {
     });
   });
 
-  it('omits a value outside its field range', async () => {
+  test('omits a value outside its field range', async () => {
     const [record] = (await exportFit(OUT_OF_RANGE_CASE)).records!;
     expect([record?.cadence, record?.power, record?.heart_rate]).toEqual([
       undefined,
@@ -206,7 +206,7 @@ describe('writeFit', () => {
     ]);
   });
 
-  it('scales a speed that contradicts the distance counter', async () => {
+  test('scales a speed that contradicts the distance counter', async () => {
     // A pace of 300 s per 500 m while the counter rises 200 m a minute.
     const { session, samples } = buildSessionWithSamples(
       { machineKind: 'rower', durationS: 300, distanceM: 1000 },
@@ -219,7 +219,7 @@ describe('writeFit', () => {
     expect([fit.records?.[0]?.speed, fit.sessions?.[0]?.total_distance]).toEqual([3.333, 1000]);
   });
 
-  it('keeps timestamps increasing across a backward clock step', async () => {
+  test('keeps timestamps increasing across a backward clock step', async () => {
     const exportCase = buildSessionWithSamples({ durationS: 3 });
     exportCase.samples[2]!.timestampMs -= 3_600_000;
     const { records = [] } = await exportFit(exportCase);
@@ -230,12 +230,12 @@ describe('writeFit', () => {
 });
 
 describe('writeTcx', () => {
-  it('starts a new track after a pause', async () => {
+  test('starts a new track after a pause', async () => {
     const tracks = listElements(await exportTcx(buildExportCase('bike')), 'Track');
     expect(tracks.map((track) => listElements(track, 'Trackpoint').length)).toEqual([20, 20]);
   });
 
-  it('omits a value outside its schema range', async () => {
+  test('omits a value outside its schema range', async () => {
     const root = await exportTcx(OUT_OF_RANGE_CASE);
     expect(['Cadence', 'Watts', 'HeartRateBpm'].map((name) => readNumber(root, name))).toEqual([
       undefined,
@@ -244,7 +244,7 @@ describe('writeTcx', () => {
     ]);
   });
 
-  it('keeps markup in a device name as text, without control characters', async () => {
+  test('keeps markup in a device name as text, without control characters', async () => {
     const unit = fc.constantFrom('</Notes>', '&amp;', '&', ']]>', '<!--', '"', 'é', '🚴', '\0');
     const property = fc.asyncProperty(fc.string({ unit, minLength: 1 }), async (deviceName) => {
       const [notes] = listElements(

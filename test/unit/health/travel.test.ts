@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
 import type { DailyHealth } from '../../../domain/health/dailyHealth';
-import { calculateSum } from '../../../domain/health/statistics';
+import { calculateSum } from '../../../utils/statistics';
 
 const TIME_ZONES = ['America/Los_Angeles', 'Pacific/Auckland'];
 

@@ -1,7 +1,8 @@
 import type { Segment } from '../../../domain/programs/types';
 import { ProgramAnnouncer } from '../../../services/programs/ProgramAnnouncer';
 import { VoiceCues } from '../../../services/voice/VoiceCues';
-import { advanceSeconds, startWorkout } from '../control/createControlHarness';
+import { advanceSeconds } from '../../support/advanceSeconds';
+import { startWorkout } from '../control/createControlHarness';
 
 const SEGMENTS: Segment[] = [
   { role: 'warmUp', durationS: 5 },

@@ -1,9 +1,9 @@
 import type { Segment } from '../../../domain/programs/types';
 import { systemClock } from '../../../platform/systemClock';
 import type { ProgramEvent } from '../../../services/programs/types';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import { SuspendableClock } from '../../support/SuspendableClock';
 import {
-  advanceSeconds,
   continueAfterRelaunch,
   createDatabasePath,
   listTargets,
@@ -18,7 +18,7 @@ const INTERVALS: Segment[] = [
 ];
 
 describe('ProgramRunner', () => {
-  it('sends each target once, at the start of its segment', async () => {
+  test('sends each target once, at the start of its segment', async () => {
     const { machine } = await startWorkout('rower', { segments: INTERVALS });
     await advanceSeconds(9);
     expect(listTargets(machine, 'resistance')).toEqual([4]);
@@ -26,7 +26,7 @@ describe('ProgramRunner', () => {
     expect(listTargets(machine, 'resistance')).toEqual([4, 13]);
   });
 
-  it('publishes the current segment, its remaining time and the next segment', async () => {
+  test('publishes the current segment, its remaining time and the next segment', async () => {
     const { programRunner } = await startWorkout('rower', { segments: INTERVALS });
     await advanceSeconds(12);
     expect(programRunner.store.getState().run).toMatchObject({
@@ -36,7 +36,7 @@ describe('ProgramRunner', () => {
     });
   });
 
-  it('emits each segment start and the end, and leaves the session active', async () => {
+  test('emits each segment start and the end, and leaves the session active', async () => {
     const { programRunner, getLiveSession } = await startWorkout('rower', { segments: INTERVALS });
     const events: ProgramEvent[] = [];
     programRunner.events.subscribe((event) => events.push(event));
@@ -49,7 +49,7 @@ describe('ProgramRunner', () => {
     expect(getLiveSession().session.state).toBe('active');
   });
 
-  it('runs on a machine without control', async () => {
+  test('runs on a machine without control', async () => {
     const { programRunner } = await startWorkout('rower', {
       segments: INTERVALS,
       machine: { hasControlPoint: false, ranges: {} },
@@ -60,7 +60,7 @@ describe('ProgramRunner', () => {
     expect(run?.automaticSettings).toEqual([]);
   });
 
-  it('counts only active time', async () => {
+  test('counts only active time', async () => {
     const { programRunner, workoutControls } = await startWorkout('rower', { segments: INTERVALS });
     await advanceSeconds(4);
     await workoutControls.pauseWorkout();
@@ -68,7 +68,7 @@ describe('ProgramRunner', () => {
     expect(programRunner.store.getState().run?.current).toMatchObject({ index: 0, remainingS: 6 });
   });
 
-  it('suspends auto-pause during a rest only', async () => {
+  test('suspends auto-pause during a rest only', async () => {
     const { machine, getLiveSession } = await startWorkout('elliptical', {
       segments: [{ durationS: 60, role: 'rest' }, ...INTERVALS],
     });
@@ -77,21 +77,24 @@ describe('ProgramRunner', () => {
     expect(getLiveSession().session).toMatchObject({ state: 'paused', durationS: 90 });
   });
 
-  it.each(['stepper', 'console'])('keeps a change by %s until the next segment', async (origin) => {
-    const ramp: Segment = { durationS: 60, role: 'work', resistancePct: { from: 20, to: 100 } };
-    const { machine, machineController } = await startWorkout('rower', {
-      segments: [ramp, ...INTERVALS],
-    });
-    await advanceSeconds(4);
-    if (origin === 'stepper') machineController.stepSetting('resistance', -1);
-    else machine.setConsoleTarget('resistance', 3);
-    await advanceSeconds(55);
-    expect(machine.getTarget('resistance')).toBe(3);
-    await advanceSeconds(1);
-    expect(machine.getTarget('resistance')).toBe(4);
-  });
+  test.each(['stepper', 'console'])(
+    'keeps a change by %s until the next segment',
+    async (origin) => {
+      const ramp: Segment = { durationS: 60, role: 'work', resistancePct: { from: 20, to: 100 } };
+      const { machine, machineController } = await startWorkout('rower', {
+        segments: [ramp, ...INTERVALS],
+      });
+      await advanceSeconds(4);
+      if (origin === 'stepper') machineController.stepSetting('resistance', -1);
+      else machine.setConsoleTarget('resistance', 3);
+      await advanceSeconds(55);
+      expect(machine.getTarget('resistance')).toBe(3);
+      await advanceSeconds(1);
+      expect(machine.getTarget('resistance')).toBe(4);
+    },
+  );
 
-  it('sends a power ramp every 5 s in place of the resistance', async () => {
+  test('sends a power ramp every 5 s in place of the resistance', async () => {
     const { machine } = await startWorkout('bike', {
       profile: { thresholdPowerW: 200 },
       segments: [
@@ -108,7 +111,7 @@ describe('ProgramRunner', () => {
     expect(listTargets(machine, 'resistance')).toEqual([]);
   });
 
-  it('ends constant-power mode in a segment without a load target', async () => {
+  test('ends constant-power mode in a segment without a load target', async () => {
     const { machine } = await startWorkout('bike', {
       segments: [
         { durationS: 10, role: 'work', powerW: 400 },
@@ -119,7 +122,7 @@ describe('ProgramRunner', () => {
     expect(machine.getTarget('powerW')).toBe(0);
   });
 
-  it('ends constant-power mode at the end of the program', async () => {
+  test('ends constant-power mode at the end of the program', async () => {
     const { machine } = await startWorkout('bike', {
       segments: [{ durationS: 10, role: 'work', powerW: 400 }],
     });
@@ -127,7 +130,7 @@ describe('ProgramRunner', () => {
     expect(machine.getTarget('powerW')).toBe(0);
   });
 
-  it('leaves the load to "Hold my zone" until that is turned off', async () => {
+  test('leaves the load to "Hold my zone" until that is turned off', async () => {
     const { machine, zoneHold } = await startWorkout('rower', { segments: INTERVALS });
     zoneHold.setZone(2);
     await advanceSeconds(15);
@@ -137,7 +140,7 @@ describe('ProgramRunner', () => {
     expect(listTargets(machine, 'resistance')).toEqual([4, 13]);
   });
 
-  it('reports a refused target once per segment', async () => {
+  test('reports a refused target once per segment', async () => {
     const { alerts } = await startWorkout('rower', {
       segments: INTERVALS,
       machine: { refusesCommands: true },
@@ -146,7 +149,7 @@ describe('ProgramRunner', () => {
     expect(alerts).toEqual(['commandRejected', 'commandRejected']);
   });
 
-  it('sends only the current target after a link loss that spans a segment', async () => {
+  test('sends only the current target after a link loss that spans a segment', async () => {
     const { machine } = await startWorkout('rower', { segments: INTERVALS });
     await advanceSeconds(5);
     machine.powerOff();
@@ -156,7 +159,7 @@ describe('ProgramRunner', () => {
     expect(listTargets(machine, 'resistance')).toEqual([4, 7]);
   });
 
-  it('goes on while timers are suspended', async () => {
+  test('goes on while timers are suspended', async () => {
     const clock = new SuspendableClock();
     const { machine } = await startWorkout('rower', {
       segments: INTERVALS,
@@ -168,7 +171,7 @@ describe('ProgramRunner', () => {
     expect(listTargets(machine, 'resistance')).toEqual([4, 13, 7]);
   });
 
-  it('resumes at the same position in a continued session', async () => {
+  test('resumes at the same position in a continued session', async () => {
     const options = { segments: INTERVALS, databasePath: createDatabasePath() };
     const workout = await startWorkout('rower', options);
     await advanceSeconds(12);
@@ -177,7 +180,7 @@ describe('ProgramRunner', () => {
     expect(programRunner.store.getState().run?.current).toMatchObject({ index: 1, remainingS: 18 });
   });
 
-  it('clears the run at the end of the session', async () => {
+  test('clears the run at the end of the session', async () => {
     const { programRunner, workoutControls } = await startWorkout('rower', { segments: INTERVALS });
     await workoutControls.discardWorkout();
     expect(programRunner.store.getState().run).toBeUndefined();

@@ -1,6 +1,6 @@
 import type { Segment } from '../../../domain/programs/types';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import {
-  advanceSeconds,
   listTargets,
   runWithoutStatus,
   startRun,
@@ -23,7 +23,7 @@ async function startWithProgramSpeed(): Promise<Workout> {
 }
 
 describe('a program on a treadmill', () => {
-  it('sends its incline and only suggests its speed by default', async () => {
+  test('sends its incline and only suggests its speed by default', async () => {
     const { machine, programRunner } = await startRun(6, { segments: SEGMENTS });
     expect(programRunner.store.getState().run).toMatchObject({
       current: { targets: { speedKmh: 8 } },
@@ -34,7 +34,7 @@ describe('a program on a treadmill', () => {
     expect(listTargets(machine, 'speedKmh')).toEqual([]);
   });
 
-  it.each(['treadmill', 'elliptical'] as const)(
+  test.each(['treadmill', 'elliptical'] as const)(
     'sends nothing to an uncalibrated treadmill labelled as %s',
     async (kind) => {
       const { machine, machineController } = await startRun(6, {
@@ -47,7 +47,7 @@ describe('a program on a treadmill', () => {
     },
   );
 
-  it('needs no calibration on a treadmill that accepts no speed', async () => {
+  test('needs no calibration on a treadmill that accepts no speed', async () => {
     const { machine } = await startRun(6, {
       segments: SEGMENTS,
       device: UNCALIBRATED,
@@ -58,7 +58,7 @@ describe('a program on a treadmill', () => {
 });
 
 describe('"Let the program set speed"', () => {
-  it('sends each speed, up to the speed limit', async () => {
+  test('sends each speed, up to the speed limit', async () => {
     const { machine, getControlState } = await startWithProgramSpeed();
     await advanceSeconds(20);
     expect(getControlState().speedLimitCause).toBe('program');
@@ -66,7 +66,7 @@ describe('"Let the program set speed"', () => {
     expect(listTargets(machine, 'speedKmh')).toEqual([8, 12, 5]);
   });
 
-  it.each<[string, (workout: Workout) => unknown]>([
+  test.each<[string, (workout: Workout) => unknown]>([
     ['"Stop belt"', ({ machineController }) => machineController.stopBelt()],
     ['Pause', ({ workoutControls }) => workoutControls.pauseWorkout()],
     ['a console stop', ({ machine }) => machine.pressStop()],
@@ -87,7 +87,7 @@ describe('"Let the program set speed"', () => {
     expect(listTargets(workout.machine, 'speedKmh')).toEqual([8]);
   });
 
-  it.each<[string, number, (workout: Workout) => void]>([
+  test.each<[string, number, (workout: Workout) => void]>([
     ['a tap', 7.9, ({ machineController }) => machineController.stepSetting('speedKmh', -1)],
     ['the console', 7, ({ machine }) => machine.setConsoleTarget('speedKmh', 7)],
     [
@@ -104,7 +104,7 @@ describe('"Let the program set speed"', () => {
     expect(workout.machine.getMetrics().speedKmh).toBe(5);
   });
 
-  it.each([
+  test.each([
     { consoleSpeedsKmh: [7, 10], capKmh: 7 },
     { consoleSpeedsKmh: [7, 10, 9], capKmh: 9 },
   ])(
@@ -117,7 +117,7 @@ describe('"Let the program set speed"', () => {
     },
   );
 
-  it('is capped by a slow-down from before it was turned on', async () => {
+  test('is capped by a slow-down from before it was turned on', async () => {
     const { machine, machineController } = await startRun(6, { segments: SEGMENTS });
     machine.setConsoleTarget('speedKmh', 5.5);
     machineController.setProgramSpeedEnabled(true);
@@ -125,7 +125,7 @@ describe('"Let the program set speed"', () => {
     expect(machine.getMetrics().speedKmh).toBe(5.5);
   });
 
-  it('is not capped by the deceleration of an unreported console stop', async () => {
+  test('is not capped by the deceleration of an unreported console stop', async () => {
     const { machine, getControlState } = await startWithProgramSpeed();
     runWithoutStatus(machine, () => machine.pressStop());
     await advanceSeconds(6);

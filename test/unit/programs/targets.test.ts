@@ -16,11 +16,11 @@ describe('timeline', () => {
     ],
   });
 
-  it('includes repeats in its duration', () => {
+  test('includes repeats in its duration', () => {
     expect(getTimelineDurationS(timeline)).toBe(130);
   });
 
-  it.each([
+  test.each([
     [0, 0],
     [59, 0],
     [60, 1],
@@ -33,7 +33,7 @@ describe('timeline', () => {
 });
 
 describe('resolveTargets', () => {
-  it.each([
+  test.each([
     { min: 1, max: 8, expected: 4 },
     { min: 1, max: 32, expected: 13 },
     { min: 0, max: 100, expected: 40 },
@@ -47,7 +47,7 @@ describe('resolveTargets', () => {
     },
   );
 
-  it('resolves a percentage of the threshold power', () => {
+  test('resolves a percentage of the threshold power', () => {
     const targets = resolveTargets({ ...WORK, thresholdPowerPct: 90 }, 0, {
       ranges: {},
       thresholdPowerW: 200,
@@ -55,22 +55,22 @@ describe('resolveTargets', () => {
     expect(targets.powerW).toBe(180);
   });
 
-  it('returns only the effort without a range and a threshold power', () => {
+  test('returns only the effort without a range and a threshold power', () => {
     const segment = { ...WORK, resistancePct: 70, thresholdPowerPct: 110 };
     expect(resolveTargets(segment, 0, { ranges: {} })).toEqual({ effort: 'hard' });
   });
 
-  it('leaves out an incline beside a load on a machine without an incline range', () => {
+  test('leaves out an incline beside a load on a machine without an incline range', () => {
     const segment = { ...WORK, resistancePct: 40, inclinePct: 6 };
     expect(resolveTargets(segment, 0, { ranges: {} }).inclinePct).toBeUndefined();
   });
 
-  it("clamps a target to the machine's range", () => {
+  test("clamps a target to the machine's range", () => {
     const ranges = { inclinePct: { min: 0, max: 9, step: 1 } };
     expect(resolveTargets({ ...WORK, inclinePct: 12 }, 0, { ranges }).inclinePct).toBe(9);
   });
 
-  it.each([
+  test.each([
     [0, 100],
     [4, 100],
     [5, 125],
@@ -82,7 +82,7 @@ describe('resolveTargets', () => {
 });
 
 describe('getSegmentEffort', () => {
-  it.each<[Partial<Segment>, Effort]>([
+  test.each<[Partial<Segment>, Effort]>([
     [{}, 'moderate'],
     [{ role: 'coolDown' }, 'easy'],
     [{ resistancePct: 20 }, 'easy'],

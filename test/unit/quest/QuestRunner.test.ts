@@ -3,16 +3,13 @@ import path from 'node:path';
 import { calculateTarget } from '../../../domain/quest/targets';
 import type { TrackingMode } from '../../../domain/session/types';
 import { QuestRunner } from '../../../services/quest/QuestRunner';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import { buildSessionWithSamples, storeSession } from '../../support/buildSession';
 import {
   createTrainingHarness,
   type TrainingHarnessOptions,
 } from '../../support/createTrainingHarness';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
-
-function advanceSeconds(durationS: number) {
-  return jest.advanceTimersByTimeAsync(durationS * 1000);
-}
 
 async function createHarness(options?: TrainingHarnessOptions) {
   const harness = await createTrainingHarness(options);

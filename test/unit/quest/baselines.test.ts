@@ -1,10 +1,9 @@
 import { deleteSession } from '../../../database/sessionRepository';
 import type { MetricValues, Session } from '../../../domain/session/types';
 import { BaselineCache } from '../../../services/quest/BaselineCache';
+import { DAY_MS } from '../../../utils/durations';
 import { buildSession, buildSessionWithSamples, storeSession } from '../../support/buildSession';
 import { createTestContext } from '../../support/createTestContext';
-
-const DAY_MS = 86_400_000;
 
 async function createHarness() {
   const context = await createTestContext();

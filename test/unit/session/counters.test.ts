@@ -2,7 +2,7 @@ import type { MachineKind } from '../../../domain/machine';
 import { MOVING, SessionDriver } from './SessionDriver';
 
 describe('counters', () => {
-  it('sums 2300 to 4300, a reset, and 0 to 500 to 2500 m', () => {
+  test('sums 2300 to 4300, a reset, and 0 to 500 to 2500 m', () => {
     const driver = new SessionDriver();
     driver.sendReadings(21, (index) => ({ ...MOVING, distanceM: 2300 + index * 100 }));
     driver.sendReadings(6, (index) => ({ ...MOVING, distanceM: index * 100 }));
@@ -24,16 +24,16 @@ describe('counters', () => {
       return driver.session;
     }
 
-    it(`adds an increase of ${maxIncrease}`, () => {
+    test(`adds an increase of ${maxIncrease}`, () => {
       expect(sendValues([0, 0, 0, maxIncrease])).toHaveProperty(counter, maxIncrease);
     });
 
-    it('counts on from the new value after a larger increase', () => {
+    test('counts on from the new value after a larger increase', () => {
       expect(sendValues([0, 0, 0, maxIncrease + 1, maxIncrease + 3])).toHaveProperty(counter, 2);
     });
   });
 
-  it.each([
+  test.each([
     ['lost packets', 300],
     ['a rest', 150],
   ])('keeps the average speed across 20 s of silence caused by %s', (_description, distanceM) => {
@@ -45,7 +45,7 @@ describe('counters', () => {
     expect(driver.session.avgSpeedKmh).toBeCloseTo(36);
   });
 
-  it('leaves out increases during a pause', () => {
+  test('leaves out increases during a pause', () => {
     const driver = new SessionDriver();
     driver.sendReadings(3, (index) => ({ ...MOVING, distanceM: index * 10 }));
     driver.sendEvent({ type: 'pause', reason: 'user' });
@@ -55,7 +55,7 @@ describe('counters', () => {
     expect(driver.session.distanceM).toBe(30);
   });
 
-  it('leaves out the increase across a link loss during a pause', () => {
+  test('leaves out the increase across a link loss during a pause', () => {
     const driver = new SessionDriver();
     driver.sendReadings(3, (index) => ({ ...MOVING, distanceM: index * 10 }));
     driver.sendEvent({ type: 'pause', reason: 'machine' });
@@ -67,7 +67,7 @@ describe('counters', () => {
 });
 
 describe('distance estimate', () => {
-  it.each([undefined, 0, 700])(
+  test.each([undefined, 0, 700])(
     'integrates the speed while the counter stays at %s',
     (distanceM) => {
       const driver = new SessionDriver();
@@ -76,14 +76,14 @@ describe('distance estimate', () => {
     },
   );
 
-  it('is replaced by the first increase of the counter', () => {
+  test('is replaced by the first increase of the counter', () => {
     const driver = new SessionDriver();
     driver.sendReadings(8, { ...MOVING, distanceM: 0 });
     driver.sendReading({ ...MOVING, distanceM: 100 });
     expect(driver.session.distanceM).toBe(100);
   });
 
-  it('is capped in the earlier samples when the first increase is lower', () => {
+  test('is capped in the earlier samples when the first increase is lower', () => {
     const driver = new SessionDriver();
     driver.sendReadings(3, { ...MOVING, distanceM: 0 });
     driver.sendReadings(1, { ...MOVING, distanceM: 15 });
@@ -94,7 +94,7 @@ describe('distance estimate', () => {
 describe('speed unit correction', () => {
   const SPEED_KMH_AT_5_MPH = 8.04672;
 
-  it('gives the session that the correct unit would have recorded', () => {
+  test('gives the session that the correct unit would have recorded', () => {
     const expectedDriver = new SessionDriver('treadmill');
     expectedDriver.sendReadings(61, { speedKmh: SPEED_KMH_AT_5_MPH, inclinePct: 2 });
 
@@ -114,7 +114,7 @@ describe('speed unit correction', () => {
     );
   });
 
-  it('replaces the distance counter by the integral of the corrected speed', () => {
+  test('replaces the distance counter by the integral of the corrected speed', () => {
     const driver = new SessionDriver('treadmill');
     driver.sendReadings(36, (index) => ({ speedKmh: 5, distanceM: index }));
     driver.sendEvent({ type: 'setSpeedUnit', speedUnit: 'mph' });
@@ -122,7 +122,7 @@ describe('speed unit correction', () => {
     expect(driver.session.distanceM).toBeCloseTo(160.93);
   });
 
-  it('converts the distance of a link gap, which has no speed', () => {
+  test('converts the distance of a link gap, which has no speed', () => {
     const driver = new SessionDriver('treadmill');
     driver.sendReading({ speedKmh: 9, distanceM: 0 });
     driver.sendEvent({ type: 'disconnected' });
@@ -132,7 +132,7 @@ describe('speed unit correction', () => {
     expect(driver.session.distanceM).toBeCloseTo(160.93);
   });
 
-  it('keeps the earlier distance when the counter returns with km/h', () => {
+  test('keeps the earlier distance when the counter returns with km/h', () => {
     const driver = new SessionDriver('treadmill');
     driver.sendEvent({ type: 'setSpeedUnit', speedUnit: 'mph' });
     driver.sendReadings(36, { speedKmh: SPEED_KMH_AT_5_MPH });
@@ -141,14 +141,14 @@ describe('speed unit correction', () => {
     expect(driver.session.distanceM).toBeCloseTo(51);
   });
 
-  it('keeps the energy that the console counted', () => {
+  test('keeps the energy that the console counted', () => {
     const driver = new SessionDriver('treadmill');
     driver.sendReadings(4, (index) => ({ speedKmh: 5, kcal: index }));
     driver.sendEvent({ type: 'setSpeedUnit', speedUnit: 'mph' });
     expect([driver.session.kcal, driver.samples.at(-1)?.kcal]).toEqual([3, 3]);
   });
 
-  it('is undone by a change back to km/h', () => {
+  test('is undone by a change back to km/h', () => {
     const driver = new SessionDriver('treadmill');
     driver.sendReadings(36, { speedKmh: 5 });
     const { kcal } = driver.session;

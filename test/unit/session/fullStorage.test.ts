@@ -1,4 +1,5 @@
-import { advanceSeconds, countRows, setStorageFull, startRide } from './startRide';
+import { advanceSeconds } from '../../support/advanceSeconds';
+import { countRows, setStorageFull, startRide } from './startRide';
 
 /** Records 10 s normally and `durationS` with full storage. */
 async function rideWithFullStorage(durationS: number) {
@@ -9,7 +10,7 @@ async function rideWithFullStorage(durationS: number) {
   return ride;
 }
 
-it('records in memory and reports the failure', async () => {
+test('records in memory and reports the failure', async () => {
   const ride = await rideWithFullStorage(20);
   expect(ride.getLiveSession()).toMatchObject({
     isStorageFailing: true,
@@ -18,7 +19,7 @@ it('records in memory and reports the failure', async () => {
   expect(await countRows(ride, 'sample')).toBe(10);
 });
 
-it('commits every sample after SQLITE_FULL once there is space', async () => {
+test('commits every sample after SQLITE_FULL once there is space', async () => {
   const ride = await startRide();
   await ride.database.runScript('PRAGMA max_page_count = 1');
   await advanceSeconds(200);
@@ -30,7 +31,7 @@ it('commits every sample after SQLITE_FULL once there is space', async () => {
   expect(await countRows(ride, 'sample')).toBe(201);
 });
 
-it('retries during a pause, when no new sample causes a write', async () => {
+test('retries during a pause, when no new sample causes a write', async () => {
   const ride = await rideWithFullStorage(5);
   ride.recorder.pauseSession('user');
   await advanceSeconds(1);
@@ -39,7 +40,7 @@ it('retries during a pause, when no new sample causes a write', async () => {
   expect(await countRows(ride, 'sample')).toBe(15);
 });
 
-it('rejects endSession and keeps the session in the snapshot', async () => {
+test('rejects endSession and keeps the session in the snapshot', async () => {
   const ride = await rideWithFullStorage(5);
   await expect(ride.recorder.endSession()).rejects.toThrow('disk is full');
   expect(ride.getLiveSession()).toMatchObject({
@@ -49,14 +50,14 @@ it('rejects endSession and keeps the session in the snapshot', async () => {
   expect(ride.changes).toEqual([]);
 });
 
-it('saves on a second endSession call', async () => {
+test('saves on a second endSession call', async () => {
   const ride = await rideWithFullStorage(5);
   await expect(ride.recorder.endSession()).rejects.toThrow();
   setStorageFull(ride, false);
   expect(await ride.recorder.endSession()).toMatchObject({ durationS: 15, distanceM: 150 });
 });
 
-it('saves a session that ended by link loss without a call', async () => {
+test('saves a session that ended by link loss without a call', async () => {
   const ride = await rideWithFullStorage(5);
   ride.bike.powerOff();
   await advanceSeconds(120);
@@ -65,7 +66,7 @@ it('saves a session that ended by link loss without a call', async () => {
   expect(ride.changes).toMatchObject([{ type: 'saved', session: { durationS: 15 } }]);
 });
 
-it('applies a speed unit correction only to the samples before it', async () => {
+test('applies a speed unit correction only to the samples before it', async () => {
   const ride = await startRide({ machine: { dataSpeedUnit: 'mph' } });
   setStorageFull(ride, true);
   await advanceSeconds(2);

@@ -1,9 +1,10 @@
-import { advanceSeconds, countRows, startRide } from './startRide';
+import { advanceSeconds } from '../../support/advanceSeconds';
+import { countRows, startRide } from './startRide';
 
 const CYCLE_COUNT = 200;
 const CYCLE_DURATION_S = 180;
 
-it('records 10 hours with 200 link drops and counter resets, and releases everything', async () => {
+test('records 10 hours with 200 link drops and counter resets, and releases everything', async () => {
   const ride = await startRide();
   const { bike, transport } = ride;
   for (let cycleIndex = 0; cycleIndex < CYCLE_COUNT; cycleIndex += 1) {

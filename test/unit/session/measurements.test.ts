@@ -7,14 +7,14 @@ import { buildSession } from '../../support/buildSession';
 import { MOVING, SessionDriver, STANDSTILL } from './SessionDriver';
 
 describe('held values', () => {
-  it('holds a metric for 5 s, after which it is absent', () => {
+  test('holds a metric for 5 s, after which it is absent', () => {
     const driver = new SessionDriver();
     driver.sendReading({ cadence: 80 });
     driver.sendReadings(6, { speedKmh: 30 });
     expect(driver.samples.map(({ cadence }) => cadence)).toEqual([80, 80, 80, 80, 80, undefined]);
   });
 
-  it('treats power as absent until it has been above zero', () => {
+  test('treats power as absent until it has been above zero', () => {
     const driver = new SessionDriver();
     driver.sendReadings(3, (index) => ({ ...MOVING, powerW: [0, 120, 0][index] }));
     expect(driver.samples.map(({ powerW }) => powerW)).toEqual([undefined, 120, 0]);
@@ -24,7 +24,7 @@ describe('held values', () => {
 describe('stale values', () => {
   const ROWING = { speedKmh: 14, cadence: 24, powerW: 160 };
 
-  it('zeroes a rower whose stroke count and distance are unchanged for 6 s', () => {
+  test('zeroes a rower whose stroke count and distance are unchanged for 6 s', () => {
     const driver = new SessionDriver('rower');
     driver.sendReadings(5, { ...ROWING, strokeCount: 40, distanceM: 400 });
     expect(driver.metrics).toEqual(ROWING);
@@ -32,7 +32,7 @@ describe('stale values', () => {
     expect(driver.metrics).toEqual({ speedKmh: 0, cadence: 0, powerW: 0 });
   });
 
-  it.each<[string, (index: number) => MachineReading]>([
+  test.each<[string, (index: number) => MachineReading]>([
     ['only its stroke count changes', (index) => ({ strokeCount: index, distanceM: 0 })],
     ['only its distance changes', (index) => ({ strokeCount: 0, distanceM: index })],
     ['it has neither counter', () => ({})],
@@ -42,13 +42,13 @@ describe('stale values', () => {
     expect(driver.metrics).toEqual(ROWING);
   });
 
-  it('zeroes power that is unchanged for 5 s at zero speed and cadence', () => {
+  test('zeroes power that is unchanged for 5 s at zero speed and cadence', () => {
     const driver = new SessionDriver();
     driver.sendReadings(5, { ...STANDSTILL, powerW: 90 });
     expect(driver.samples.map(({ powerW }) => powerW)).toEqual([90, 90, 90, 90, 0]);
   });
 
-  it.each<MachineReading>([{}, { speedKmh: 0, cadence: 70 }, { speedKmh: 20, cadence: 0 }])(
+  test.each<MachineReading>([{}, { speedKmh: 0, cadence: 70 }, { speedKmh: 20, cadence: 0 }])(
     'keeps constant power with %j',
     (reading) => {
       const driver = new SessionDriver();
@@ -66,29 +66,29 @@ describe('heart rate', () => {
     return driver;
   }
 
-  it('prefers the strap to the machine', () => {
+  test('prefers the strap to the machine', () => {
     expect(startWithStrap().samples[0]?.hr).toBe(150);
   });
 
-  it('falls back to the machine at once when the strap is lost', () => {
+  test('falls back to the machine at once when the strap is lost', () => {
     const driver = startWithStrap();
     driver.sendEvent({ type: 'strapHr', hr: undefined });
     expect([driver.metrics.hr, driver.session.state]).toEqual([110, 'active']);
   });
 
-  it('falls back to the machine when the strap is silent for more than 5 s', () => {
+  test('falls back to the machine when the strap is silent for more than 5 s', () => {
     const driver = startWithStrap();
     driver.sendReadings(5, { ...MOVING, hr: 110 });
     expect(driver.samples.slice(-2).map(({ hr }) => hr)).toEqual([150, 110]);
   });
 
-  it('does not start a session', () => {
+  test('does not start a session', () => {
     const driver = new SessionDriver();
     driver.sendEvent({ type: 'strapHr', hr: 150 });
     expect(driver.session.state).toBe('connecting');
   });
 
-  it.each([
+  test.each([
     [99, undefined],
     [100, 1],
     [119, 1],
@@ -101,7 +101,7 @@ describe('heart rate', () => {
     expect(getHeartRateZone(hr, 200)).toBe(zone);
   });
 
-  it('lists zone bounds in whole bpm without gaps', () => {
+  test('lists zone bounds in whole bpm without gaps', () => {
     expect(listHeartRateZones(187).map(({ minBpm, maxBpm }) => `${minBpm}-${maxBpm}`)).toEqual([
       '94-112',
       '113-130',
@@ -113,7 +113,7 @@ describe('heart rate', () => {
 });
 
 describe('energy', () => {
-  it.each<[MachineKind, MetricValues, number]>([
+  test.each<[MachineKind, MetricValues, number]>([
     ['bike', { powerW: 100 }, 179],
     ['bike', { powerW: -20, cadence: 60 }, 0],
     ['treadmill', { speedKmh: 4 }, 102],
@@ -131,7 +131,7 @@ describe('energy', () => {
     expect(Math.round(estimateKcalPerSecond(metrics, machineKind, 70) * 1800)).toBe(kcal);
   });
 
-  it('uses MET for a console that reports a constant 0 W and 0 kcal', () => {
+  test('uses MET for a console that reports a constant 0 W and 0 kcal', () => {
     const driver = new SessionDriver();
     driver.sendReadings(36, { ...MOVING, powerW: 0, kcal: 0 });
     expect(driver.session).toMatchObject({ kcal: expect.closeTo(4.9), isKcalEstimated: true });
@@ -144,7 +144,7 @@ describe('calculateSessionTotals', () => {
     return calculateSessionTotals(samples, buildSession({ profileMaxHr: 200 }), reportedTotals);
   }
 
-  it('leaves standstill seconds out of average speed, power and cadence', () => {
+  test('leaves standstill seconds out of average speed, power and cadence', () => {
     const totals = calculateTotals([
       { speedKmh: 36, powerW: 200, cadence: 90 },
       { speedKmh: 18, powerW: 0, cadence: 0 },
@@ -153,27 +153,27 @@ describe('calculateSessionTotals', () => {
     expect(totals).toMatchObject({ avgSpeedKmh: 27, avgPowerW: 100, avgCadence: 45 });
   });
 
-  it('averages heart rate over the samples that have it', () => {
+  test('averages heart rate over the samples that have it', () => {
     const totals = calculateTotals([{ ...MOVING, hr: 150 }, MOVING, { ...STANDSTILL, hr: 121 }]);
     expect(totals).toMatchObject({ avgHr: 136, maxHr: 150 });
   });
 
-  it('counts the seconds in each zone', () => {
+  test('counts the seconds in each zone', () => {
     const totals = calculateTotals([90, 100, 145, 150, 210].map((hr) => ({ hr })));
     expect(totals.zoneDurationsS).toEqual([1, 0, 2, 0, 1]);
   });
 
-  it('leaves the averages of unreported metrics absent', () => {
+  test('leaves the averages of unreported metrics absent', () => {
     const { avgSpeedKmh, avgPowerW, avgHr } = calculateTotals([{ cadence: 60 }]);
     expect([avgSpeedKmh, avgPowerW, avgHr]).toEqual([undefined, undefined, undefined]);
   });
 
-  it('derives movement from distance when the samples have no speed', () => {
+  test('derives movement from distance when the samples have no speed', () => {
     const totals = calculateTotals([{ distanceM: 5 }, { distanceM: 5 }, { distanceM: 10 }, {}]);
     expect(totals).toMatchObject({ distanceM: 10, avgSpeedKmh: 18 });
   });
 
-  it('prefers a reported total to the samples', () => {
+  test('prefers a reported total to the samples', () => {
     expect(calculateTotals([{ distanceM: 5 }], { distanceM: 7 }).distanceM).toBe(7);
   });
 });

@@ -24,23 +24,26 @@ beforeAll(() => {
   ]);
 });
 
-it.each(STATEMENT_NUMBERS)('recovers from SIGKILL at SQL statement %i', async (statementNumber) => {
-  const databasePath = path.join(directory, `${statementNumber}.db`);
-  const child = spawnSync(process.execPath, [scriptPath, databasePath, String(statementNumber)], {
-    encoding: 'utf8',
-    env: { ...process.env, NODE_PATH: path.resolve('node_modules') },
-  });
-  expect(child).toMatchObject({ signal: 'SIGKILL', stderr: '' });
+test.each(STATEMENT_NUMBERS)(
+  'recovers from SIGKILL at SQL statement %i',
+  async (statementNumber) => {
+    const databasePath = path.join(directory, `${statementNumber}.db`);
+    const child = spawnSync(process.execPath, [scriptPath, databasePath, String(statementNumber)], {
+      encoding: 'utf8',
+      env: { ...process.env, NODE_PATH: path.resolve('node_modules') },
+    });
+    expect(child).toMatchObject({ signal: 'SIGKILL', stderr: '' });
 
-  const harness = await createTrainingHarness({ databasePath });
-  await harness.recorder.recoverUnfinishedSession();
-  const session = (await harness.sessionLibrary.getLatestSession())!;
-  const samples = await harness.sessionLibrary.listSamples(session.id);
-  const integrityRows = await harness.database.getRows('PRAGMA integrity_check');
-  await harness.dispose();
+    const harness = await createTrainingHarness({ databasePath });
+    await harness.recorder.recoverUnfinishedSession();
+    const session = (await harness.sessionLibrary.getLatestSession())!;
+    const samples = await harness.sessionLibrary.listSamples(session.id);
+    const integrityRows = await harness.database.getRows('PRAGMA integrity_check');
+    await harness.dispose();
 
-  expect(integrityRows).toEqual([{ integrity_check: 'ok' }]);
-  expect([0, 1]).toContain(Number(child.stdout) - samples.length);
-  expect(session).toMatchObject(calculateSessionTotals(samples, session));
-  expect(session).toMatchObject({ distanceM: samples.length * 10, avgPowerW: 200, avgHr: 150 });
-});
+    expect(integrityRows).toEqual([{ integrity_check: 'ok' }]);
+    expect([0, 1]).toContain(Number(child.stdout) - samples.length);
+    expect(session).toMatchObject(calculateSessionTotals(samples, session));
+    expect(session).toMatchObject({ distanceM: samples.length * 10, avgPowerW: 200, avgHr: 150 });
+  },
+);

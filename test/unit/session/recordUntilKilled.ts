@@ -2,6 +2,7 @@
 // Before its nth SQL statement it prints the recorded seconds and sends itself SIGKILL.
 import { writeSync } from 'node:fs';
 
+import { HOUR_MS } from '../../../utils/durations';
 import { createTrainingHarness } from '../../support/createTrainingHarness';
 import { createVirtualClock } from '../../support/createVirtualClock';
 
@@ -19,7 +20,7 @@ async function recordUntilKilled(databasePath: string, statementNumber: number):
     writeSync(process.stdout.fd, String(harness.getLiveSession().session.durationS));
     process.kill(process.pid, 'SIGKILL');
   };
-  await clock.advanceTime(3_600_000);
+  await clock.advanceTime(HOUR_MS);
 }
 
 void recordUntilKilled(process.argv[2]!, Number(process.argv[3]));

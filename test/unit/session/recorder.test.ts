@@ -1,15 +1,16 @@
 import { systemClock } from '../../../platform/systemClock';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import { createTrainingHarness } from '../../support/createTrainingHarness';
 import { SuspendableClock } from '../../support/SuspendableClock';
-import { advanceSeconds, countRows, startRide } from './startRide';
+import { countRows, startRide } from './startRide';
 
 describe('startSession', () => {
-  it('throws without a connected machine', async () => {
+  test('throws without a connected machine', async () => {
     const { recorder } = await createTrainingHarness();
     expect(() => recorder.startSession({ mode: 'quest' })).toThrow('requires a connected machine');
   });
 
-  it('leaves an open session unchanged', async () => {
+  test('leaves an open session unchanged', async () => {
     const ride = await startRide();
     ride.recorder.startSession({ mode: 'quest' });
     expect(ride.getLiveSession()).toMatchObject({
@@ -18,7 +19,7 @@ describe('startSession', () => {
     });
   });
 
-  it('fixes the maximum heart rate and the weight', async () => {
+  test('fixes the maximum heart rate and the weight', async () => {
     const ride = await startRide({ profile: { maxHr: 180, weightKg: 82 } });
     await ride.updateProfile({ maxHr: 200, weightKg: 60 });
     await advanceSeconds(2);
@@ -30,7 +31,7 @@ describe('startSession', () => {
 });
 
 describe('recording', () => {
-  it('commits each sample when it is recorded', async () => {
+  test('commits each sample when it is recorded', async () => {
     const ride = await startRide();
     for (const expectedCount of [1, 2, 3]) {
       await advanceSeconds(1);
@@ -38,7 +39,7 @@ describe('recording', () => {
     }
   });
 
-  it.each([0, 100, 500, 900])(
+  test.each([0, 100, 500, 900])(
     'publishes one snapshot per second when packets precede the samples by %i ms',
     async (offsetMs) => {
       const { recorder } = await startRide();
@@ -53,14 +54,14 @@ describe('recording', () => {
     },
   );
 
-  it('keeps the last 120 samples in the snapshot', async () => {
+  test('keeps the last 120 samples in the snapshot', async () => {
     const ride = await startRide();
     await advanceSeconds(130);
     const { recentSamples } = ride.getLiveSession();
     expect([recentSamples.length, recentSamples[0]?.t]).toEqual([120, 10]);
   });
 
-  it('keeps the same reportedMetrics array after the metrics become absent', async () => {
+  test('keeps the same reportedMetrics array after the metrics become absent', async () => {
     const ride = await startRide({ machine: { reportedFields: ['powerW'] } });
     const { reportedMetrics } = ride.getLiveSession();
     ride.bike.isSilent = true;
@@ -69,7 +70,7 @@ describe('recording', () => {
     expect(ride.getLiveSession().reportedMetrics).toBe(reportedMetrics);
   });
 
-  it('marks the heart rate of a strap that is added mid-session', async () => {
+  test('marks the heart rate of a strap that is added mid-session', async () => {
     const ride = await startRide();
     expect(ride.getLiveSession().isHrFromStrap).toBe(false);
     await ride.connectDevice(ride.transport.addStrap({ hr: 151 }));
@@ -77,14 +78,14 @@ describe('recording', () => {
     expect(ride.getLiveSession()).toMatchObject({ metrics: { hr: 151 }, isHrFromStrap: true });
   });
 
-  it('stores each used mode once', async () => {
+  test('stores each used mode once', async () => {
     const { recorder } = await startRide();
     for (const mode of ['quest', 'dashboard', 'quest'] as const) recorder.setMode(mode);
     await advanceSeconds(1);
     expect((await recorder.endSession())?.modesUsed).toEqual(['dashboard', 'quest']);
   });
 
-  it.each(['pressStop', 'pressPause', 'removeSafetyKey'] as const)(
+  test.each(['pressStop', 'pressPause', 'removeSafetyKey'] as const)(
     'pauses on %s',
     async (action) => {
       const ride = await startRide();
@@ -93,7 +94,7 @@ describe('recording', () => {
     },
   );
 
-  it('ends a pause by tap on a console start', async () => {
+  test('ends a pause by tap on a console start', async () => {
     const ride = await startRide();
     ride.recorder.pauseSession('user');
     ride.bike.pressStop();
@@ -101,14 +102,14 @@ describe('recording', () => {
     expect(ride.events.at(-1)).toEqual({ type: 'resumed' });
   });
 
-  it('alerts once per pause when the user keeps moving', async () => {
+  test('alerts once per pause when the user keeps moving', async () => {
     const ride = await startRide();
     ride.recorder.pauseSession('user');
     await advanceSeconds(90);
     expect(ride.events.map(({ type }) => type)).toEqual(['opened', 'paused', 'movingWhilePaused']);
   });
 
-  it('corrects the stored and the recent samples when dataSpeedUnit changes', async () => {
+  test('corrects the stored and the recent samples when dataSpeedUnit changes', async () => {
     const ride = await startRide({
       machine: { dataSpeedUnit: 'mph', reportedFields: ['speedKmh'] },
     });
@@ -128,7 +129,7 @@ describe('recording', () => {
 });
 
 describe('calls from a sampleRecorded listener', () => {
-  it('publishes the quest result in the snapshot of its sample', async () => {
+  test('publishes the quest result in the snapshot of its sample', async () => {
     const { recorder } = await startRide();
     recorder.events.subscribe((event) => {
       if (event.type !== 'sampleRecorded') return;
@@ -140,7 +141,7 @@ describe('calls from a sampleRecorded listener', () => {
     expect(publishedXp).toEqual([2, 4, 6]);
   });
 
-  it('ends the session at that sample', async () => {
+  test('ends the session at that sample', async () => {
     const ride = await startRide();
     ride.recorder.events.subscribe((event) => {
       if (event.type === 'sampleRecorded' && event.sample.t === 2) void ride.recorder.endSession();
@@ -149,7 +150,7 @@ describe('calls from a sampleRecorded listener', () => {
     expect(ride.changes).toMatchObject([{ type: 'saved', session: { durationS: 3 } }]);
   });
 
-  it('ends a rest at that sample when timers were suspended', async () => {
+  test('ends a rest at that sample when timers were suspended', async () => {
     const clock = new SuspendableClock();
     const ride = await startRide({ clock, deviceClock: systemClock });
     ride.recorder.setAutoPauseSuspended(true);
@@ -165,7 +166,7 @@ describe('calls from a sampleRecorded listener', () => {
 });
 
 describe('closing', () => {
-  it('saves the session and announces it once for two endSession calls', async () => {
+  test('saves the session and announces it once for two endSession calls', async () => {
     const ride = await startRide();
     await advanceSeconds(10);
     const [session] = await Promise.all([ride.recorder.endSession(), ride.recorder.endSession()]);
@@ -176,7 +177,7 @@ describe('closing', () => {
     expect(ride.events.slice(1)).toEqual([{ type: 'closed', session, reason: 'user' }]);
   });
 
-  it('gives the last sample the totals of the session', async () => {
+  test('gives the last sample the totals of the session', async () => {
     const ride = await startRide();
     await advanceSeconds(10);
     const { distanceM, kcal } = (await ride.recorder.endSession())!;
@@ -184,7 +185,7 @@ describe('closing', () => {
     expect(samples.at(-1)).toMatchObject({ distanceM, kcal });
   });
 
-  it.each(['endSession', 'discardSession'] as const)(
+  test.each(['endSession', 'discardSession'] as const)(
     '%s disconnects the machine',
     async (method) => {
       const ride = await startRide();
@@ -194,20 +195,20 @@ describe('closing', () => {
     },
   );
 
-  it('saves nothing without a sample', async () => {
+  test('saves nothing without a sample', async () => {
     const ride = await startRide();
     expect(await ride.recorder.endSession()).toBeUndefined();
     expect([await countRows(ride, 'session'), ride.changes]).toEqual([0, []]);
   });
 
-  it('deletes the rows of a discarded session', async () => {
+  test('deletes the rows of a discarded session', async () => {
     const ride = await startRide();
     await advanceSeconds(10);
     await ride.recorder.discardSession();
     expect([await countRows(ride, 'session'), await countRows(ride, 'sample')]).toEqual([0, 0]);
   });
 
-  it('saves a session of under 60 s with a notice after a link loss', async () => {
+  test('saves a session of under 60 s with a notice after a link loss', async () => {
     const ride = await startRide();
     await advanceSeconds(5);
     ride.bike.powerOff();
@@ -217,13 +218,13 @@ describe('closing', () => {
     });
   });
 
-  it('treats a disconnectMachine call as a link loss', async () => {
+  test('treats a disconnectMachine call as a link loss', async () => {
     const ride = await startRide();
     await ride.connectionManager.disconnectMachine();
     expect(ride.getLiveSession().session.state).toBe('reconnecting');
   });
 
-  it('keeps reconnecting a paused session for more than 60 s', async () => {
+  test('keeps reconnecting a paused session for more than 60 s', async () => {
     const ride = await startRide();
     ride.recorder.pauseSession('user');
     ride.bike.powerOff();

@@ -1,8 +1,9 @@
 import path from 'node:path';
 
+import { advanceSeconds } from '../../support/advanceSeconds';
 import { createTrainingHarness } from '../../support/createTrainingHarness';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
-import { advanceSeconds, countRows, setStorageFull, startRide } from './startRide';
+import { countRows, setStorageFull, startRide } from './startRide';
 
 /** Leaves a ride of 20 s and 200 m unfinished, and builds new services `downtimeS` later. */
 async function interruptRide(downtimeS: number) {
@@ -33,13 +34,13 @@ async function recoverRide(downtimeS = 30) {
 }
 
 describe('recoverUnfinishedSession', () => {
-  it('saves the session as it was at its last sample', async () => {
+  test('saves the session as it was at its last sample', async () => {
     const { sessionLibrary, onChange, session } = await recoverRide();
     expect(await sessionLibrary.getLatestSession()).toEqual(session);
     expect(onChange.mock.calls).toEqual([[{ type: 'saved', session }]]);
   });
 
-  it.each([
+  test.each([
     [600, expect.any(Number)],
     [601, undefined],
   ])(
@@ -51,14 +52,14 @@ describe('recoverUnfinishedSession', () => {
     },
   );
 
-  it('leaves the live session open', async () => {
+  test('leaves the live session open', async () => {
     const ride = await startRide();
     await advanceSeconds(3);
     await ride.recorder.recoverUnfinishedSession();
     expect(ride.changes).toEqual([]);
   });
 
-  it('is retried after a failed write', async () => {
+  test('is retried after a failed write', async () => {
     const app = await interruptRide(30);
     setStorageFull(app, true);
     await app.recorder.recoverUnfinishedSession();
@@ -67,7 +68,7 @@ describe('recoverUnfinishedSession', () => {
     expect(app.recorder.store.getState().notice?.session).toEqual(app.session);
   });
 
-  it('withdraws the notice when the session is deleted', async () => {
+  test('withdraws the notice when the session is deleted', async () => {
     const app = await recoverRide();
     await app.sessionLibrary.deleteSession(app.session.id);
     expect(app.recorder.store.getState().notice).toBeUndefined();
@@ -82,14 +83,14 @@ describe('after a start in the background', () => {
     return app;
   }
 
-  it('publishes the notice when the app enters the foreground', async () => {
+  test('publishes the notice when the app enters the foreground', async () => {
     const { appState, recorder, session } = await startInBackground();
     appState.setState({ isForeground: true });
     await advanceSeconds(0);
     expect(recorder.store.getState().notice?.session).toEqual(session);
   });
 
-  it('publishes the notice at the next launch when that process has exited', async () => {
+  test('publishes the notice at the next launch when that process has exited', async () => {
     const { databasePath, dispose, session } = await startInBackground();
     await dispose();
     const { recorder } = await createTrainingHarness({ databasePath });
@@ -99,7 +100,7 @@ describe('after a start in the background', () => {
 });
 
 describe('continueSession', () => {
-  it('adds to the same row, without the time and distance of the interruption', async () => {
+  test('adds to the same row, without the time and distance of the interruption', async () => {
     const app = await recoverRide();
     await app.recorder.continueSession();
     await advanceSeconds(11);
@@ -120,13 +121,13 @@ describe('continueSession', () => {
     expect(await countRows(app, 'sample')).toBe(30);
   });
 
-  it('removes the session from the finished ones', async () => {
+  test('removes the session from the finished ones', async () => {
     const app = await recoverRide();
     await app.recorder.continueSession();
     expect(await app.sessionLibrary.getLatestSession()).toBeUndefined();
   });
 
-  it('opens once for two concurrent calls', async () => {
+  test('opens once for two concurrent calls', async () => {
     const { recorder } = await recoverRide();
     const onEvent = jest.fn();
     recorder.events.subscribe(onEvent);
@@ -134,7 +135,7 @@ describe('continueSession', () => {
     expect(onEvent.mock.calls).toMatchObject([[{ type: 'opened', isContinued: true }]]);
   });
 
-  it('replaces another connected machine', async () => {
+  test('replaces another connected machine', async () => {
     const app = await recoverRide();
     const rower = await app.connectMachine('rower');
     await app.recorder.continueSession();
@@ -142,7 +143,7 @@ describe('continueSession', () => {
     expect([rower.isConnected, app.bike.isConnected]).toEqual([false, true]);
   });
 
-  it('saves the session unchanged when the machine stays off for 60 s', async () => {
+  test('saves the session unchanged when the machine stays off for 60 s', async () => {
     const app = await recoverRide();
     app.bike.powerOff();
     await app.recorder.continueSession();
@@ -150,14 +151,14 @@ describe('continueSession', () => {
     expect(await app.sessionLibrary.getLatestSession()).toEqual(app.session);
   });
 
-  it('rejects after the deadline', async () => {
+  test('rejects after the deadline', async () => {
     const { recorder } = await recoverRide(590);
     await advanceSeconds(11);
     await expect(recorder.continueSession()).rejects.toThrow('continueDeadlineMs');
     expect(recorder.store.getState().notice).not.toHaveProperty('continueDeadlineMs');
   });
 
-  it('announces a deletion when the continued session is discarded', async () => {
+  test('announces a deletion when the continued session is discarded', async () => {
     const { recorder, onChange, session } = await recoverRide();
     await recorder.continueSession();
     await recorder.discardSession();

@@ -4,8 +4,9 @@ import {
   DATA_CHARACTERISTIC_UUIDS,
   encodeMachineData,
 } from '../../simulator/ftms/encodeMachineData';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import { createTrainingHarness } from '../../support/createTrainingHarness';
-import { advanceSeconds, startRide } from './startRide';
+import { startRide } from './startRide';
 
 /** Starts a session on a machine that has no service data, feature list or control point. */
 async function startScriptedSession(kind: 'rower' | 'bike') {
@@ -31,7 +32,7 @@ async function startScriptedSession(kind: 'rower' | 'bike') {
 }
 
 // https://github.com/cagnulein/qdomyos-zwift/issues/4986
-it('prefers the distance counter of a rower to a pace that contradicts it', async () => {
+test('prefers the distance counter of a rower to a pace that contradicts it', async () => {
   const { sendPackets, getLiveSession, recorder } = await startScriptedSession('rower');
   await sendPackets(61, (index) => ({
     distanceM: Math.floor((index * 200) / 60),
@@ -45,7 +46,7 @@ it('prefers the distance counter of a rower to a pace that contradicts it', asyn
 });
 
 // https://github.com/cagnulein/qdomyos-zwift/issues/4131
-it.each([
+test.each([
   ['repeats its last power', { powerW: 150 }, 0],
   ['sends no more power', {}, undefined],
 ])(
@@ -59,7 +60,7 @@ it.each([
 );
 
 // https://github.com/TrackMyIndoorWorkout/TrackMyIndoorWorkout/issues/367
-it('integrates no distance across a pause', async () => {
+test('integrates no distance across a pause', async () => {
   const ride = await startRide({ machine: { reportedFields: ['speedKmh'] } });
   await advanceSeconds(10);
   ride.recorder.pauseSession('user');
@@ -70,7 +71,7 @@ it('integrates no distance across a pause', async () => {
 });
 
 // https://github.com/TrackMyIndoorWorkout/TrackMyIndoorWorkout/issues/373
-it('subtracts the same initial distance before, during and after a pause', async () => {
+test('subtracts the same initial distance before, during and after a pause', async () => {
   const { sendPackets, getLiveSession, recorder } = await startScriptedSession('rower');
   await sendPackets(81, (index) => ({ distanceM: 80 + index * 4, paceSPer500m: 125 }));
   const distancesM = [getLiveSession().session.distanceM];
@@ -84,7 +85,7 @@ it('subtracts the same initial distance before, during and after a pause', async
 });
 
 // https://github.com/TrackMyIndoorWorkout/TrackMyIndoorWorkout/issues/513
-it("keeps a rower's energy total when a strap without energy is connected", async () => {
+test("keeps a rower's energy total when a strap without energy is connected", async () => {
   const { sendPackets, connectDevice, transport, recorder } = await startScriptedSession('rower');
   await connectDevice(transport.addStrap({ hr: 130 }));
   await sendPackets(21, (index) => ({ paceSPer500m: 125, kcal: Math.floor(index / 4) }));
@@ -92,7 +93,7 @@ it("keeps a rower's energy total when a strap without energy is connected", asyn
 });
 
 // https://github.com/svenmeier/coxswain/issues/144
-it('records from the first totals of a console that was not reset', async () => {
+test('records from the first totals of a console that was not reset', async () => {
   const { sendPackets, recorder } = await startScriptedSession('rower');
   await sendPackets(21, (index) => ({
     cadence: 30,

@@ -23,7 +23,7 @@ async function storeSamples(durationS: number, getMetrics: (t: number) => Metric
 }
 
 describe('sessions', () => {
-  it('reads back every field', async () => {
+  test('reads back every field', async () => {
     const { session } = buildSessionWithSamples({
       durationS: 3,
       modesUsed: ['quest', 'diagram'],
@@ -43,7 +43,7 @@ describe('sessions', () => {
     expect(await library.getSession(session.id)).toEqual(session);
   });
 
-  it('pages newest first through sessions with equal start times', async () => {
+  test('pages newest first through sessions with equal start times', async () => {
     const sessions = Array.from({ length: 60 }, (_, index) =>
       buildSession({ startedAtMs: Math.floor(index / 7) }),
     );
@@ -54,7 +54,7 @@ describe('sessions', () => {
     expect(lastPage.nextCursor).toBeUndefined();
   });
 
-  it('filters by machine kind', async () => {
+  test('filters by machine kind', async () => {
     const rowerSession = buildSession({ machineKind: 'rower' });
     const { library } = await createLibrary([buildSession(), rowerSession]);
     expect(await library.listSessions({ machineKind: 'rower' })).toEqual({
@@ -62,7 +62,7 @@ describe('sessions', () => {
     });
   });
 
-  it('neither lists nor deletes an unfinished session', async () => {
+  test('neither lists nor deletes an unfinished session', async () => {
     const session = buildSession({ state: 'active' });
     const { library, database } = await createLibrary([session]);
     await library.deleteSession(session.id);
@@ -70,7 +70,7 @@ describe('sessions', () => {
     expect(await listUnfinishedSessions(database)).toEqual([session]);
   });
 
-  it('deletes a session with its samples and announces it once', async () => {
+  test('deletes a session with its samples and announces it once', async () => {
     const { library, database, sessionChanges, session } = await storeSamples(3, () => ({}));
     const onChange = jest.fn();
     sessionChanges.subscribe(onChange);
@@ -79,7 +79,7 @@ describe('sessions', () => {
     expect(onChange.mock.calls).toEqual([[{ type: 'deleted', session }]]);
   });
 
-  it.each([
+  test.each([
     [0, 10_000, false],
     [0, 10_001, true],
     [12_000, 13_000, true],
@@ -101,7 +101,7 @@ describe('sessions', () => {
 describe('query plans', () => {
   const cursor = { startedAtMs: 1, id: 'a' };
 
-  it.each<[string, string, (executor: SqlExecutor) => Promise<unknown>]>([
+  test.each<[string, string, (executor: SqlExecutor) => Promise<unknown>]>([
     [
       'a History page',
       'session_by_start',
@@ -127,19 +127,19 @@ describe('query plans', () => {
 });
 
 describe('samples', () => {
-  it('reads back several insert batches, with absent metrics absent', async () => {
+  test('reads back several insert batches, with absent metrics absent', async () => {
     const { library, session, samples } = await storeSamples(501, (t) => ({ inclinePct: t % 3 }));
     expect(await library.listSamples(session.id)).toStrictEqual(samples);
   });
 
-  it('charts each second of a short session, and only the reported metrics', async () => {
+  test('charts each second of a short session, and only the reported metrics', async () => {
     const { library, session } = await storeSamples(3, (t) => ({ powerW: [100, undefined, 0][t] }));
     expect(await library.getChartSeries(session.id)).toEqual({
       powerW: [{ t: 0, value: 100 }, { t: 1 }, { t: 2, value: 0 }],
     });
   });
 
-  it.each([400, 401, 532, 3600])(
+  test.each([400, 401, 532, 3600])(
     'charts %i s in at most 400 points in time order',
     async (durationS) => {
       const { library, session } = await storeSamples(durationS, (t) =>
@@ -151,7 +151,7 @@ describe('samples', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['peak', 900],
     ['trough', 0],
     ['gap', undefined],

@@ -81,14 +81,14 @@ function roundNumbers(session: Session): unknown {
   return JSON.parse(JSON.stringify(session, roundValue));
 }
 
-it('numbers the samples from 0 to durationS - 1', () => {
+test('numbers the samples from 0 to durationS - 1', () => {
   checkProperty((scenario) => {
     const { samples, session } = runScenario(scenario);
     expect(samples.map(({ t }) => t)).toEqual([...Array(session.durationS).keys()]);
   });
 });
 
-it('keeps timestamps at least 1 s apart', () => {
+test('keeps timestamps at least 1 s apart', () => {
   checkProperty((scenario) => {
     const { samples, session } = runScenario(scenario);
     const pausedDurationsMs = samples.map(
@@ -98,7 +98,7 @@ it('keeps timestamps at least 1 s apart', () => {
   });
 });
 
-it.each(['distanceM', 'kcal'] as const)(
+test.each(['distanceM', 'kcal'] as const)(
   'never decreases %s from the samples to the total',
   (field) => {
     checkProperty((scenario) => {
@@ -108,7 +108,7 @@ it.each(['distanceM', 'kcal'] as const)(
   },
 );
 
-it('records the same samples with and without timer ticks', () => {
+test('records the same samples with and without timer ticks', () => {
   checkProperty((scenario) => {
     const expected = runScenario(scenario);
     const actual = runScenario(scenario, 700);
@@ -116,7 +116,7 @@ it('records the same samples with and without timer ticks', () => {
   });
 });
 
-it('restores the same totals from the session and its samples', () => {
+test('restores the same totals from the session and its samples', () => {
   checkProperty((scenario) => {
     const { samples, session, state, clockTimeMs } = runScenario(scenario);
     const restored = getSession(
@@ -126,7 +126,7 @@ it('restores the same totals from the session and its samples', () => {
   });
 });
 
-it('saves every abandoned session that has a sample', () => {
+test('saves every abandoned session that has a sample', () => {
   checkProperty((scenario) => {
     const driver = runScenario(scenario);
     fc.pre(driver.samples.length > 0);

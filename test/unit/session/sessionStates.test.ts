@@ -1,9 +1,7 @@
 import { isMovingWhilePaused } from '../../../domain/session/phases';
 import { restoreRecordingState } from '../../../domain/session/restoreRecordingState';
+import { HOUR_MS, MINUTE_MS } from '../../../utils/durations';
 import { MOVING, SessionDriver, STANDSTILL, START_TIME_MS } from './SessionDriver';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 3_600_000;
 
 /** Returns an active session of 10 s whose distance counter has risen from 0 to 100 m. */
 function startRide(): SessionDriver {
@@ -14,13 +12,13 @@ function startRide(): SessionDriver {
 }
 
 describe('start', () => {
-  it('waits for the first packet without a timeout', () => {
+  test('waits for the first packet without a timeout', () => {
     const driver = new SessionDriver();
     driver.advanceClock(5 * HOUR_MS);
     expect(driver.session).toMatchObject({ state: 'connecting', durationS: 0 });
   });
 
-  it('takes the start time, local date and UTC offset from the first packet', () => {
+  test('takes the start time, local date and UTC offset from the first packet', () => {
     const driver = new SessionDriver();
     driver.advanceClock(15.5 * HOUR_MS);
     driver.sendReading(STANDSTILL);
@@ -32,14 +30,14 @@ describe('start', () => {
     });
   });
 
-  it('keeps the start date past midnight', () => {
+  test('keeps the start date past midnight', () => {
     const driver = new SessionDriver();
     driver.advanceClock(15 * HOUR_MS - 2000);
     driver.sendReadings(10, MOVING);
     expect(driver.session.localDate).toBe('2027-03-10');
   });
 
-  it('discards a session that ends without a sample', () => {
+  test('discards a session that ends without a sample', () => {
     const driver = new SessionDriver();
     driver.sendReading(MOVING);
     driver.sendEvent({ type: 'end' });
@@ -48,7 +46,7 @@ describe('start', () => {
 });
 
 describe('time', () => {
-  it.each([250, 1000, 3000])(
+  test.each([250, 1000, 3000])(
     'records one sample per second with a packet every %i ms',
     (intervalMs) => {
       const driver = new SessionDriver();
@@ -64,7 +62,7 @@ describe('time', () => {
     },
   );
 
-  it('ends at the timestamp of the last sample', () => {
+  test('ends at the timestamp of the last sample', () => {
     const driver = startRide();
     driver.sendEvent({ type: 'pause', reason: 'user' });
     driver.advanceClock(MINUTE_MS);
@@ -72,7 +70,7 @@ describe('time', () => {
     expect(driver.session.endedAtMs).toBe(START_TIME_MS + 10_000);
   });
 
-  it('joins the partial seconds before and after a pause', () => {
+  test('joins the partial seconds before and after a pause', () => {
     const driver = startRide();
     driver.advanceClock(600);
     driver.sendEvent({ type: 'pause', reason: 'user' });
@@ -82,14 +80,14 @@ describe('time', () => {
     expect(driver.samples.at(-1)).toMatchObject({ t: 10, timestampMs: START_TIME_MS + 71_000 });
   });
 
-  it('counts a backward clock step as no time', () => {
+  test('counts a backward clock step as no time', () => {
     const driver = startRide();
     driver.advanceClock(-HOUR_MS);
     driver.sendReadings(5, MOVING);
     expect(driver.session).toMatchObject({ durationS: 15, endedAtMs: START_TIME_MS + 15_000 });
   });
 
-  it('counts a forward clock step as silence', () => {
+  test('counts a forward clock step as silence', () => {
     const driver = startRide();
     driver.advanceClock(1_000_000 * HOUR_MS);
     expect(driver.state.phase).toEqual({ name: 'ended', reason: 'pauseTimeout' });
@@ -98,7 +96,7 @@ describe('time', () => {
 });
 
 describe('auto-pause', () => {
-  it('begins after 30 s at a standstill', () => {
+  test('begins after 30 s at a standstill', () => {
     const driver = startRide();
     driver.sendReadings(29, STANDSTILL);
     expect(driver.session.state).toBe('active');
@@ -106,13 +104,13 @@ describe('auto-pause', () => {
     expect(driver.state.phase).toMatchObject({ name: 'paused', reason: 'standstill' });
   });
 
-  it('begins after 30 s of silence on a live link', () => {
+  test('begins after 30 s of silence on a live link', () => {
     const driver = startRide();
     driver.advanceClock(2 * MINUTE_MS);
     expect(driver.session).toMatchObject({ state: 'paused', durationS: 40 });
   });
 
-  it.each(['speedKmh', 'cadence', 'powerW'])(
+  test.each(['speedKmh', 'cadence', 'powerW'])(
     'does not begin while only %s is above 0',
     (metric) => {
       const driver = new SessionDriver();
@@ -121,14 +119,14 @@ describe('auto-pause', () => {
     },
   );
 
-  it('ends at the first movement', () => {
+  test('ends at the first movement', () => {
     const driver = startRide();
     driver.advanceClock(MINUTE_MS);
     driver.sendReading(MOVING);
     expect(driver.session.state).toBe('active');
   });
 
-  it('begins 30 s after the end of a suspension', () => {
+  test('begins 30 s after the end of a suspension', () => {
     const driver = startRide();
     driver.sendEvent({ type: 'setAutoPauseSuspended', isSuspended: true });
     driver.advanceClock(2 * MINUTE_MS);
@@ -137,7 +135,7 @@ describe('auto-pause', () => {
     expect(driver.session).toMatchObject({ state: 'paused', durationS: 10 + 120 + 30 });
   });
 
-  it('is suspended for at most 30 min without movement', () => {
+  test('is suspended for at most 30 min without movement', () => {
     const driver = startRide();
     driver.sendEvent({ type: 'setAutoPauseSuspended', isSuspended: true });
     driver.advanceClock(1000 * HOUR_MS);
@@ -152,20 +150,20 @@ describe('pause by the machine', () => {
     return driver;
   }
 
-  it('lasts while the belt slows down', () => {
+  test('lasts while the belt slows down', () => {
     const driver = pauseByMachine();
     driver.sendReadings(8, (index) => ({ speedKmh: 8 - index }));
     expect(driver.session.state).toBe('paused');
   });
 
-  it('ends when movement starts after a standstill', () => {
+  test('ends when movement starts after a standstill', () => {
     const driver = pauseByMachine();
     driver.sendReadings(1, STANDSTILL);
     driver.sendReading(MOVING);
     expect(driver.session.state).toBe('active');
   });
 
-  it('ends when movement starts after silence', () => {
+  test('ends when movement starts after silence', () => {
     const driver = pauseByMachine();
     driver.advanceClock(10_000);
     driver.sendReading(MOVING);
@@ -180,20 +178,20 @@ describe('pause by tap', () => {
     return driver;
   }
 
-  it('lasts when movement starts after a standstill', () => {
+  test('lasts when movement starts after a standstill', () => {
     const driver = pauseByTap();
     driver.sendReadings(3, STANDSTILL);
     driver.sendReadings(3, MOVING);
     expect(driver.session).toMatchObject({ state: 'paused', durationS: 10 });
   });
 
-  it('keeps its reason when the console then reports a stop', () => {
+  test('keeps its reason when the console then reports a stop', () => {
     const driver = pauseByTap();
     driver.sendEvent({ type: 'pause', reason: 'machine' });
     expect(driver.state.phase).toMatchObject({ reason: 'user' });
   });
 
-  it('flags a user who is moving 30 s later', () => {
+  test('flags a user who is moving 30 s later', () => {
     const driver = pauseByTap();
     driver.sendReadings(29, MOVING);
     expect(isMovingWhilePaused(driver.state)).toBe(false);
@@ -201,7 +199,7 @@ describe('pause by tap', () => {
     expect(isMovingWhilePaused(driver.state)).toBe(true);
   });
 
-  it('ends the session 30 min after the last movement', () => {
+  test('ends the session 30 min after the last movement', () => {
     const driver = pauseByTap();
     driver.advanceClock(20 * MINUTE_MS);
     driver.sendReading(MOVING);
@@ -211,14 +209,14 @@ describe('pause by tap', () => {
     expect(driver.state.phase).toEqual({ name: 'ended', reason: 'pauseTimeout' });
   });
 
-  it('lasts through a link loss of more than 60 s', () => {
+  test('lasts through a link loss of more than 60 s', () => {
     const driver = pauseByTap();
     driver.sendEvent({ type: 'disconnected' });
     driver.advanceClock(10 * MINUTE_MS);
     expect(driver.session.state).toBe('paused');
   });
 
-  it('resumes into reconnecting while the link is down', () => {
+  test('resumes into reconnecting while the link is down', () => {
     const driver = pauseByTap();
     driver.sendEvent({ type: 'disconnected' });
     driver.sendEvent({ type: 'resume' });
@@ -235,13 +233,13 @@ describe('link loss', () => {
     return driver;
   }
 
-  it('ends the session after 60 s and keeps its data', () => {
+  test('ends the session after 60 s and keeps its data', () => {
     const driver = reconnectAfter(60_000);
     expect(driver.state.phase).toEqual({ name: 'ended', reason: 'linkLoss' });
     expect(driver.session).toMatchObject({ durationS: 10, distanceM: 100 });
   });
 
-  it.each([
+  test.each([
     ['is unchanged', 100],
     ['was reset', 20],
     ['made an impossible increase', 90_000],
@@ -251,7 +249,7 @@ describe('link loss', () => {
     expect(driver.session).toMatchObject({ state: 'active', durationS: 10, distanceM: 100 });
   });
 
-  it('records the gap without metrics when the distance counter rose', () => {
+  test('records the gap without metrics when the distance counter rose', () => {
     const driver = reconnectAfter(20_000);
     driver.sendReading({ ...MOVING, distanceM: 300 });
     expect(driver.session).toMatchObject({ durationS: 30, distanceM: 300, avgSpeedKmh: 36 });
@@ -263,20 +261,20 @@ describe('link loss', () => {
     });
   });
 
-  it('waits for a distance that arrives in a later packet', () => {
+  test('waits for a distance that arrives in a later packet', () => {
     const driver = reconnectAfter(20_000);
     driver.sendReadings(2, MOVING);
     driver.sendReading({ distanceM: 320 });
     expect(driver.session).toMatchObject({ durationS: 32, distanceM: 320 });
   });
 
-  it('auto-pauses when the machine is silent after the reconnect', () => {
+  test('auto-pauses when the machine is silent after the reconnect', () => {
     const driver = reconnectAfter(58_000);
     driver.advanceClock(MINUTE_MS);
     expect(driver.state.phase).toMatchObject({ name: 'paused', reason: 'standstill' });
   });
 
-  it('becomes active at the reconnect of a machine without a distance counter', () => {
+  test('becomes active at the reconnect of a machine without a distance counter', () => {
     const driver = new SessionDriver();
     driver.sendReadings(10, MOVING);
     driver.sendEvent({ type: 'disconnected' });
@@ -285,7 +283,7 @@ describe('link loss', () => {
     expect(driver.session).toMatchObject({ state: 'active', durationS: 10, distanceM: 100 });
   });
 
-  it('returns to connecting when no packet has arrived yet', () => {
+  test('returns to connecting when no packet has arrived yet', () => {
     const driver = new SessionDriver();
     driver.sendEvent({ type: 'disconnected' });
     driver.sendEvent({ type: 'reconnected' });
@@ -293,7 +291,7 @@ describe('link loss', () => {
   });
 });
 
-it('restores the mode that was selected last', () => {
+test('restores the mode that was selected last', () => {
   const driver = startRide();
   driver.sendEvent({ type: 'setMode', mode: 'quest' });
   driver.sendEvent({ type: 'setMode', mode: 'dashboard' });

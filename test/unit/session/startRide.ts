@@ -1,5 +1,6 @@
 import type { RecorderEvent, SessionChange } from '../../../services/session/types';
 import type { MachineOptions } from '../../simulator/ftms/machineConfig';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import {
   createTrainingHarness,
   type TrainingHarness,
@@ -26,10 +27,6 @@ export async function startRide({ machine, programId, ...options }: RideOptions 
   harness.recorder.startSession({ mode: 'dashboard', programId });
   await advanceSeconds(1);
   return { ...harness, bike, events, changes, sessionId: harness.getLiveSession().session.id };
-}
-
-export function advanceSeconds(durationS: number): Promise<void> {
-  return jest.advanceTimersByTimeAsync(durationS * 1000);
 }
 
 export async function countRows({ database }: TrainingHarness, table: 'session' | 'sample') {

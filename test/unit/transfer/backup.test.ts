@@ -43,7 +43,7 @@ async function createBackupFromMigrations(migrations: string[]) {
 
 describe('restore into an empty install', () => {
   // A new table needs a rule in tableRules.ts and a row in seedDatabase, or an exclusion.
-  it('covers every table', async () => {
+  test('covers every table', async () => {
     await restoreSource();
     const emptyTables = Object.entries(await dumpTables(target.database)).filter(
       ([, rows]) => rows.length === 0,
@@ -51,12 +51,12 @@ describe('restore into an empty install', () => {
     expect(emptyTables).toEqual([]);
   });
 
-  it('gives identical rows', async () => {
+  test('gives identical rows', async () => {
     await restoreSource();
     expect(await dumpTables(target.database)).toEqual(await dumpTables(source.database));
   });
 
-  it('previews the additions without a write', async () => {
+  test('previews the additions without a write', async () => {
     const state = await target.previewBackup(await source.createBackup());
     expect(state).toMatchObject({
       preview: {
@@ -67,14 +67,14 @@ describe('restore into an empty install', () => {
     expect(await listTargetRows()).toEqual([]);
   });
 
-  it('emits one reloaded event', async () => {
+  test('emits one reloaded event', async () => {
     const listener = jest.fn();
     target.sessionChanges.subscribe(listener);
     await restoreSource();
     expect(listener.mock.calls).toEqual([[{ type: 'reloaded' }]]);
   });
 
-  it.each(MIGRATIONS.map((_, index) => index + 1))(
+  test.each(MIGRATIONS.map((_, index) => index + 1))(
     'restores a backup of version %i',
     async (version) => {
       await target.restoreBackup(await createBackupFromMigrations(MIGRATIONS.slice(0, version)));
@@ -82,13 +82,13 @@ describe('restore into an empty install', () => {
     },
   );
 
-  it('restores a backup whose schema text has other comments and spacing', async () => {
+  test('restores a backup whose schema text has other comments and spacing', async () => {
     const migrations = MIGRATIONS.map((sql) => sql.replace(/--.*/g, '').replace(/\s+/g, ' '));
     const state = await target.restoreBackup(await createBackupFromMigrations(migrations));
     expect(state).toMatchObject({ phase: 'finished' });
   });
 
-  it.each(['ANALYZE', 'CREATE TABLE android_metadata (locale TEXT)'])(
+  test.each(['ANALYZE', 'CREATE TABLE android_metadata (locale TEXT)'])(
     'restores a backup after a database tool ran "%s"',
     async (sql) => {
       const state = await target.restoreBackup(await createEditedBackup(sql));
@@ -96,14 +96,14 @@ describe('restore into an empty install', () => {
     },
   );
 
-  it('returns the database to WAL mode', async () => {
+  test('returns the database to WAL mode', async () => {
     const directory = createTemporaryDirectory();
     target = await createTransferHarness(directory, { databasePath: path.join(directory, 'db') });
     await restoreSource();
     expect(await target.database.getRows('PRAGMA journal_mode')).toEqual([{ journal_mode: 'wal' }]);
   });
 
-  it('queues synced rows for the Health Connect of this phone', async () => {
+  test('queues synced rows for the Health Connect of this phone', async () => {
     await source.database.runScript(
       `UPDATE session SET hc_sync_state = 'synced'; UPDATE weight_entry SET hc_sync_state = 'synced'; UPDATE health_record SET written_version = 1`,
     );
@@ -115,7 +115,7 @@ describe('restore into an empty install', () => {
     });
   });
 
-  it("leaves out the other phone's pending deletes", async () => {
+  test("leaves out the other phone's pending deletes", async () => {
     await source.database.runScript('UPDATE health_record SET is_delete_pending = 1');
     await restoreSource();
     expect((await dumpTables(target.database)).health_record).toEqual([]);
@@ -123,7 +123,7 @@ describe('restore into an empty install', () => {
 });
 
 describe('conflicts', () => {
-  it('keeps each local row that has the same key', async () => {
+  test('keeps each local row that has the same key', async () => {
     await seedDatabase(target.database);
     await target.database.runScript(`
       UPDATE session SET kcal = 1; UPDATE sample SET hr = 99; UPDATE daily_health SET value = 1;
@@ -133,7 +133,7 @@ describe('conflicts', () => {
     expect(await dumpTables(target.database)).toEqual(expectedRows);
   });
 
-  it('skips a session that overlaps a local one with another id', async () => {
+  test('skips a session that overlaps a local one with another id', async () => {
     await storeSession(
       target.database,
       buildSession({ id: 'local', startedAtMs: RIDE.session.startedAtMs + 10_000 }),
@@ -145,7 +145,7 @@ describe('conflicts', () => {
     ]);
   });
 
-  it('adds a session that overlaps a local one by only a second', async () => {
+  test('adds a session that overlaps a local one by only a second', async () => {
     await storeSession(
       target.database,
       buildSession({ id: 'local', startedAtMs: RIDE.session.startedAtMs + 299_000 }),
@@ -154,13 +154,13 @@ describe('conflicts', () => {
     expect((await dumpTables(target.database)).session).toHaveLength(3);
   });
 
-  it('does not restore the calibration of a device that was forgotten on this phone', async () => {
+  test('does not restore the calibration of a device that was forgotten on this phone', async () => {
     await storeSession(target.database, buildSession({ deviceId: 'belt' }));
     await restoreSource();
     expect((await dumpTables(target.database)).device).toEqual([]);
   });
 
-  it.each<[string, Partial<Preferences>, Partial<Preferences>, Partial<Preferences>]>([
+  test.each<[string, Partial<Preferences>, Partial<Preferences>, Partial<Preferences>]>([
     ['restores an unchanged setting', { appearance: 'dark' }, {}, { appearance: 'dark' }],
     ['keeps a setting chosen here', { language: 'de' }, { language: 'es' }, { language: 'es' }],
     ['restores a lower speed limit', { speedLimitKmh: 6 }, {}, { speedLimitKmh: 6 }],
@@ -174,7 +174,7 @@ describe('conflicts', () => {
 });
 
 describe('interruption', () => {
-  it('changes no row or setting when a write fails halfway', async () => {
+  test('changes no row or setting when a write fails halfway', async () => {
     await source.updatePreferences({ appearance: 'dark' });
     let copyCount = 0;
     target.connection.onStatement = (sql) => {
@@ -185,7 +185,7 @@ describe('interruption', () => {
     expect([await listTargetRows(), target.getPreferenceOverrides()]).toEqual([[], {}]);
   });
 
-  it('rolls back when the user cancels halfway', async () => {
+  test('rolls back when the user cancels halfway', async () => {
     target.backupRestorer.store.subscribe((state) => {
       if (state.phase === 'merging' && state.fraction === 0.5)
         void target.backupRestorer.closeRestore();
@@ -194,7 +194,7 @@ describe('interruption', () => {
     expect(await listTargetRows()).toEqual([]);
   });
 
-  it('succeeds on a retry after a failed commit', async () => {
+  test('succeeds on a retry after a failed commit', async () => {
     target.connection.onStatement = (sql) => {
       if (sql === 'COMMIT') throw new Error('disk I/O error');
     };
@@ -203,7 +203,7 @@ describe('interruption', () => {
     expect(await restoreSource()).toMatchObject({ phase: 'finished' });
   });
 
-  it('deletes the copy after a restore, a rejection and a cancelled preview', async () => {
+  test('deletes the copy after a restore, a rejection and a cancelled preview', async () => {
     await restoreSource();
     await target.previewBackup({ name: 'notes.txt', content: 'text' });
     await target.previewBackup(await source.createBackup());
@@ -221,7 +221,7 @@ describe('validation', () => {
     expect(await listTargetRows()).toEqual([]);
   }
 
-  it.each([
+  test.each([
     ['PRAGMA application_id = 1', 'notBackup'],
     [`PRAGMA user_version = ${MIGRATIONS.length + 1}`, 'newerVersion'],
     ['PRAGMA user_version = 1', 'damaged'],
@@ -237,7 +237,7 @@ describe('validation', () => {
     await expectRejection(await createEditedBackup(sql), reason);
   });
 
-  it.each<[string, string, (bytes: Uint8Array) => Uint8Array]>([
+  test.each<[string, string, (bytes: Uint8Array) => Uint8Array]>([
     ['an empty file', 'empty', () => new Uint8Array()],
     ['another file type', 'notBackup', (bytes) => bytes.fill(0x50, 0, 4)],
     ['a truncated file', 'damaged', (bytes) => bytes.subarray(0, bytes.length / 2)],
@@ -251,7 +251,7 @@ describe('validation', () => {
     await expectRejection({ name, content: corruptBytes(readFileSync(filePath)) }, reason);
   });
 
-  it('rejects a file over the size limit before reading it', async () => {
+  test('rejects a file over the size limit before reading it', async () => {
     await expectRejection(
       { name: 'backup', content: 'not read', sizeBytes: 4_000_000_001 },
       'tooLarge',

@@ -98,7 +98,7 @@ function createLibraries() {
   };
 }
 
-it('reads the name, size and header of a picked file', async () => {
+test('reads the name, size and header of a picked file', async () => {
   const [file] = await createLibraries().fileExchange.pickFiles({ allowsMultiple: true });
   expect([file!.name, file!.sizeBytes, [...(await file!.readHeader(2))]]).toEqual([
     'Ride.fit',
@@ -107,25 +107,25 @@ it('reads the name, size and header of a picked file', async () => {
   ]);
 });
 
-it('opens the moved copy as a database', async () => {
+test('opens the moved copy as a database', async () => {
   const [file] = await createLibraries().fileExchange.pickFiles({ allowsMultiple: false });
   await expect(file!.openDatabase()).resolves.toBeTruthy();
 });
 
-it('deletes the copy of a picked file', async () => {
+test('deletes the copy of a picked file', async () => {
   const { fileExchange, listCachedFiles } = createLibraries();
   const [file] = await fileExchange.pickFiles({ allowsMultiple: false });
   await file!.deleteCopy();
   expect(listCachedFiles()).toEqual([]);
 });
 
-it('returns no file when the picker is cancelled', async () => {
+test('returns no file when the picker is cancelled', async () => {
   const { fileExchange, getDocumentAsync } = createLibraries();
   getDocumentAsync.mockResolvedValue({ assets: null });
   expect(await fileExchange.pickFiles({ allowsMultiple: true })).toEqual([]);
 });
 
-it('shares a file URI that stays readable after the share sheet closes', async () => {
+test('shares a file URI that stays readable after the share sheet closes', async () => {
   const { fileExchange, shareAsync } = createLibraries();
   await fileExchange.shareFile(CSV_FILE);
   const [uri, options] = shareAsync.mock.calls[0]!;
@@ -135,7 +135,7 @@ it('shares a file URI that stays readable after the share sheet closes', async (
   ]);
 });
 
-it('replaces the previous shared file with a database written to a plain path', async () => {
+test('replaces the previous shared file with a database written to a plain path', async () => {
   const { fileExchange, listCachedFiles } = createLibraries();
   await fileExchange.shareFile(CSV_FILE);
   await fileExchange.shareDatabase({
@@ -146,7 +146,7 @@ it('replaces the previous shared file with a database written to a plain path', 
   expect(listCachedFiles()).toEqual(['backup.sqlite']);
 });
 
-it('deletes a partly written database', async () => {
+test('deletes a partly written database', async () => {
   const { fileExchange, listCachedFiles } = createLibraries();
   const writeDatabase = async (filePath: string) => {
     fs.writeFileSync(filePath, '');
@@ -158,7 +158,7 @@ it('deletes a partly written database', async () => {
   expect(listCachedFiles()).toEqual([]);
 });
 
-it('deletes the files of the previous process at launch', async () => {
+test('deletes the files of the previous process at launch', async () => {
   const { libraries, fileExchange, listCachedFiles } = createLibraries();
   await fileExchange.shareFile(CSV_FILE);
   await fileExchange.pickFiles({ allowsMultiple: false });

@@ -36,7 +36,7 @@ describe.each([
     return (await listSessions())[0]!;
   }
 
-  it.each(MACHINE_KINDS)('keeps the kind and the totals of a %s session', async (machineKind) => {
+  test.each(MACHINE_KINDS)('keeps the kind and the totals of a %s session', async (machineKind) => {
     const exportCase = buildExportCase(machineKind);
     const { startedAtMs, endedAtMs, distanceM, avgPowerW, avgCadence, avgHr, zoneDurationsS } =
       exportCase.session;
@@ -54,7 +54,7 @@ describe.each([
     });
   });
 
-  it('keeps the pause and the absent values', async () => {
+  test('keeps the pause and the absent values', async () => {
     const exportCase = buildExportCase('treadmill');
     const { id } = await importExport(exportCase);
     const samples = await listSamples(harness.database, id);
@@ -63,7 +63,7 @@ describe.each([
     );
   });
 
-  it.each([
+  test.each([
     [-480, '2027-03-08'],
     [0, '2027-03-08'],
     [345, '2027-03-09'],
@@ -75,7 +75,7 @@ describe.each([
     expect(await importExport(exportCase)).toMatchObject({ utcOffsetMin, localDate });
   });
 
-  it.each([
+  test.each([
     ['rower', { strokeCount: 17 }],
     ['elliptical', { strideCount: 41 }],
     ['stepClimber', { stepCount: 83 }],
@@ -85,7 +85,7 @@ describe.each([
 });
 
 describe('ActivityImporter', () => {
-  it('emits a saved session that is imported and not synced', async () => {
+  test('emits a saved session that is imported and not synced', async () => {
     const listener = jest.fn();
     harness.sessionChanges.subscribe(listener);
     await harness.importFiles([RIDE_FILE]);
@@ -94,7 +94,7 @@ describe('ActivityImporter', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [-30, 'overlapping'],
     [30, 'overlapping'],
     [-60, 'imported'],
@@ -107,14 +107,14 @@ describe('ActivityImporter', () => {
     expect(await harness.importFiles([RIDE_FILE])).toMatchObject([{ status }]);
   });
 
-  it('skips a duplicate within one selection', async () => {
+  test('skips a duplicate within one selection', async () => {
     expect(await harness.importFiles([RIDE_FILE, RIDE_FILE])).toMatchObject([
       { status: 'imported' },
       { status: 'overlapping' },
     ]);
   });
 
-  it.each([
+  test.each([
     ['empty', { content: '' }],
     ['tooLarge', { content: 'not parsed', sizeBytes: 60_000_001 }],
     ['tooLarge', { content: '12345678.FIT', sizeBytes: 10_000_001 }],
@@ -128,7 +128,7 @@ describe('ActivityImporter', () => {
     ]);
   });
 
-  it('stores no session when its samples cannot be written', async () => {
+  test('stores no session when its samples cannot be written', async () => {
     harness.connection.onStatement = (sql) => {
       if (sql.startsWith('INSERT INTO sample')) throw new Error('database or disk is full');
     };
@@ -138,19 +138,19 @@ describe('ActivityImporter', () => {
     expect(await listSessions()).toEqual([]);
   });
 
-  it('deletes the copies of imported and rejected files', async () => {
+  test('deletes the copies of imported and rejected files', async () => {
     await harness.importFiles([RIDE_FILE, { name: 'bad', content: '' }]);
     expect(harness.fileExchange.listCopies()).toEqual([]);
   });
 
-  it('skips an activity when no machine kind is chosen', async () => {
+  test('skips an activity when no machine kind is chosen', async () => {
     expect(await harness.importFiles([UNKNOWN_KIND_FILE])).toMatchObject([
       { status: 'skipped' },
       { status: 'skipped' },
     ]);
   });
 
-  it('applies one answer to the remaining activities without a kind', async () => {
+  test('applies one answer to the remaining activities without a kind', async () => {
     harness.fileExchange.selectedFiles = [UNKNOWN_KIND_FILE];
     const importing = harness.activityImporter.importFiles();
     await jest.advanceTimersByTimeAsync(0);
@@ -165,7 +165,7 @@ describe('ActivityImporter', () => {
     ]);
   });
 
-  it('reports no failure for the file that it was reading when closed', async () => {
+  test('reports no failure for the file that it was reading when closed', async () => {
     harness.fileExchange.selectedFiles = [{ name: 'cut.tcx', content: buildTcx().slice(0, -30) }];
     const importing = harness.activityImporter.importFiles();
     await new Promise((resolve) => harness.activityImporter.store.subscribe(resolve));
@@ -174,7 +174,7 @@ describe('ActivityImporter', () => {
     expect(harness.activityImporter.store.getState()).toMatchObject({ results: [] });
   });
 
-  it('imports nothing more after it is closed', async () => {
+  test('imports nothing more after it is closed', async () => {
     harness.fileExchange.selectedFiles = [UNKNOWN_KIND_FILE, RIDE_FILE];
     const importing = harness.activityImporter.importFiles();
     await jest.advanceTimersByTimeAsync(0);
@@ -185,7 +185,7 @@ describe('ActivityImporter', () => {
   });
 });
 
-it.each([
+test.each([
   ['an export', () => harness.sessionExporter.shareSession(buildSession(), 'fit', jest.fn())],
   ['an import', () => harness.activityImporter.importFiles()],
   ['a backup', () => harness.backupExporter.shareBackup()],
@@ -195,7 +195,7 @@ it.each([
   await expect(runTransfer()).rejects.toThrow('unavailable during a session');
 });
 
-it('publishes progress and yields only after 50 ms of work', async () => {
+test('publishes progress and yields only after 50 ms of work', async () => {
   const onProgress = jest.fn();
   const reportProgress = createProgressReporter(systemClock, onProgress);
   await reportProgress(0.1);

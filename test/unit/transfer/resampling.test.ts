@@ -46,7 +46,7 @@ function listOffsetsS(activity: Partial<Activity>) {
 }
 
 describe('active seconds', () => {
-  it.each<[string, Partial<Activity>]>([
+  test.each<[string, Partial<Activity>]>([
     ['timer events', { durationS: 10, points: buildPoints(0, 105), pauses: [buildPause(5, 100)] }],
     [
       'a gap in the points',
@@ -68,7 +68,7 @@ describe('active seconds', () => {
     expect(listOffsetsS(activity)).toEqual([...listRange(1, 5), ...listRange(101, 105)]);
   });
 
-  it('takes the pause from a stationary gap before a longer moving gap', () => {
+  test('takes the pause from a stationary gap before a longer moving gap', () => {
     const points = [
       buildPoint(60, { distanceM: 300 }),
       buildPoint(80, { distanceM: 300 }),
@@ -77,34 +77,34 @@ describe('active seconds', () => {
     expect(listOffsetsS({ durationS: 61, points })).toEqual([...listRange(1, 60), 81]);
   });
 
-  it('keeps a marked pause that the timer time includes', () => {
+  test('keeps a marked pause that the timer time includes', () => {
     expect(
       listOffsetsS({ durationS: 20, points: buildPoints(0, 20), pauses: [buildPause(5, 10)] }),
     ).toEqual(listRange(1, 20));
   });
 
-  it('counts the gaps of a file with one point a minute as active', () => {
+  test('counts the gaps of a file with one point a minute as active', () => {
     const points = listRange(0, 10).map((minute) => buildPoint(minute * 60, { hr: 120 }));
     expect(importActivity({ points }).session.durationS).toBe(600);
   });
 
-  it('ignores a point and a start from an unset clock', () => {
+  test('ignores a point and a start from an unset clock', () => {
     expect(listOffsetsS({ startedAtMs: 0, points: [{ timeMs: 0 }, ...buildPoints(0, 3)] })).toEqual(
       [1, 2, 3],
     );
   });
 
-  it('starts at the first point when the stated start leaves no room for the timer time', () => {
+  test('starts at the first point when the stated start leaves no room for the timer time', () => {
     const activity = { durationS: 300, points: buildPoints(-100, 200) };
     expect(listOffsetsS(activity)).toEqual(listRange(-99, 200));
   });
 
-  it('ignores the points that precede a start consistent with the timer time', () => {
+  test('ignores the points that precede a start consistent with the timer time', () => {
     const activity = { durationS: 200, points: buildPoints(-100, 200) };
     expect(listOffsetsS(activity)).toEqual(listRange(1, 200));
   });
 
-  it.each([
+  test.each([
     ['tooLong', { durationS: 86_401 }],
     ['noActivity', { durationS: 0.2 }],
     ['noActivity', { startedAtMs: undefined, durationS: 60 }],
@@ -114,23 +114,23 @@ describe('active seconds', () => {
 });
 
 describe('metrics', () => {
-  it('takes the nearest of unordered sparse points', () => {
+  test('takes the nearest of unordered sparse points', () => {
     const points = [buildPoint(5, { hr: 130 }), buildPoint(0, { hr: 100 })];
     expect(listValues({ points }, 'hr')).toEqual([100, 100, 130, 130, 130]);
   });
 
-  it('merges points of the same second', () => {
+  test('merges points of the same second', () => {
     const points = [buildPoint(1, { hr: 100 }), buildPoint(1.2, { hr: undefined, powerW: 150 })];
     expect(importActivity({ points }).samples).toMatchObject([{ hr: 100, powerW: 150 }]);
   });
 
-  it('leaves a metric absent more than 30 s from any point', () => {
+  test('leaves a metric absent more than 30 s from any point', () => {
     expect(
       listValues({ durationS: 31, points: [buildPoint(0, { hr: 100 })] }, 'hr').slice(29),
     ).toEqual([100, undefined]);
   });
 
-  it.each<[string, keyof Sample, PointValues]>([
+  test.each<[string, keyof Sample, PointValues]>([
     ['an implausible heart rate', 'hr', { hr: 255 }],
     ['a constant zero power', 'powerW', { powerW: 0 }],
   ])('drops %s', (_, field, values) => {
@@ -140,7 +140,7 @@ describe('metrics', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['treadmill', 85, 170],
     ['treadmill', 170, 170],
     ['bike', 85, 85],
@@ -150,17 +150,17 @@ describe('metrics', () => {
     ]);
   });
 
-  it('derives speed from distance when the file has no speed', () => {
+  test('derives speed from distance when the file has no speed', () => {
     expect(listValues({ durationS: 2, distanceM: 10 }, 'speedKmh')).toEqual([18, 18]);
   });
 
-  it('estimates energy when the file has none', () => {
+  test('estimates energy when the file has none', () => {
     expect(importActivity({ points: buildPoints(0, 1800) }).session.kcal).toBeCloseTo(179, 0);
   });
 });
 
 describe('distance', () => {
-  it.each([
+  test.each([
     ['starts above 0', [5000, 5010, 5020, 5030], undefined, [10, 20, 30]],
     ['resets', [0, 10, 4, 14], undefined, [10, 10, 20]],
     ['drops to 0 for one point', [0, 10, 0, 30], undefined, [10, 20, 30]],
@@ -172,7 +172,7 @@ describe('distance', () => {
     expect(listValues({ points, distanceM }, 'distanceM')).toEqual(expectedDistancesM);
   });
 
-  it('does not stretch points that cover only part of the activity', () => {
+  test('does not stretch points that cover only part of the activity', () => {
     const distancesM = listValues(
       {
         durationS: 200,
@@ -185,7 +185,7 @@ describe('distance', () => {
   });
 });
 
-it('stores one increasing sample per active second and the totals, for any points and pauses', () => {
+test('stores one increasing sample per active second and the totals, for any points and pauses', () => {
   const offsetS = fc.integer({ min: -50, max: 400 });
   const values = fc.record({ distanceM: fc.nat(2000), powerW: fc.nat(3) }, { requiredKeys: [] });
   const activities = fc.record({

@@ -3,10 +3,9 @@ import { createSpeech } from '../../../platform/createSpeech';
 import type { RecorderEvent } from '../../../services/session/types';
 import { VoiceCues } from '../../../services/voice/VoiceCues';
 import { Emitter } from '../../../utils/Emitter';
+import { advanceSeconds } from '../../support/advanceSeconds';
 import { buildSession } from '../../support/buildSession';
 import { createTrainingHarness } from '../../support/createTrainingHarness';
-
-const advanceSeconds = (durationS: number) => jest.advanceTimersByTimeAsync(durationS * 1000);
 
 /** `events` replaces the recorder's own events. */
 async function createFixture(events?: Emitter<RecorderEvent>) {
