@@ -105,6 +105,14 @@ describe('the live views', () => {
     );
   });
 
+  test("chart the machine's main metric first and the heart rate second", async () => {
+    await recordRide(2, { machine: { measuresHeartRate: true } });
+    await selectMode('diagram');
+    const [firstChart, secondChart] = screen.getAllByLabelText(/ chart over /);
+    expect(firstChart).toHaveAccessibleName(/^Power/);
+    expect(secondChart).toHaveAccessibleName(/^Heart rate/);
+  });
+
   test("leave a standstill out of a rower's pace chart", async () => {
     const { phone } = await renderApp();
     const rower = phone.bleTransport.addMachine('rower');
@@ -125,6 +133,14 @@ describe('the live views', () => {
     await pressDevice(strap);
     await advanceTime(2000);
     expect(screen.getByLabelText('Heart-rate zone: Z3, Moderate, 140 bpm')).toBeOnTheScreen();
+  });
+
+  test('leave the heart rate to the zone band while there is a strap', async () => {
+    const { bleTransport } = (await renderApp()).phone;
+    const strap = bleTransport.addStrap({ hr: 141 });
+    await startWorkout(bleTransport.addMachine('bike'), { strap });
+    await advanceTime(2000);
+    expect(screen.getAllByLabelText(/141 bpm/)).toHaveLength(1);
   });
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import type { MachineKind } from '../../domain/machine';
 import type { MachineOptions } from '../simulator/ftms/machineConfig';
@@ -58,7 +58,7 @@ function getButton(name: string) {
 }
 
 describe('Live Session', () => {
-  it.each([
+  test.each([
     ['a second tap', () => pressButton('Cancel. Belt starts in 2')],
     ['leaving the screen', leaveLiveSession],
   ])('cancels the countdown of "Start belt" on %s', async (_name, cancelCountdown) => {
@@ -70,7 +70,7 @@ describe('Live Session', () => {
     expect(machine.commands).toEqual([]);
   });
 
-  it('shows "Stop belt" in every mode', async () => {
+  test('shows "Stop belt" in every mode', async () => {
     await openCalibratedRun(6);
     for (const mode of ['diagram', 'quest', 'dashboard'] as const) {
       await selectMode(mode);
@@ -78,13 +78,41 @@ describe('Live Session', () => {
     }
   });
 
-  it('shows a toast for a refused change', async () => {
+  test('puts the steppers of a treadmill in the dock', async () => {
+    await openCalibratedRun(6);
+    const dock = within(screen.getByLabelText('Machine controls'));
+    expect(dock.getByRole('button', { name: 'Increase Speed' })).toBeEnabled();
+    expect(dock.getByRole('button', { name: 'Increase Incline' })).toBeEnabled();
+  });
+
+  test('has no dock on a machine without control', async () => {
+    await openLiveSession('treadmill', { hasControlPoint: false });
+    expect(screen.queryByLabelText('Machine controls')).toBeNull();
+  });
+
+  test('offers the calibration instead of the speed stepper of a new treadmill', async () => {
+    await openLiveSession('treadmill');
+    expect(screen.queryByRole('button', { name: 'Increase Speed' })).toBeNull();
+    await pressButton('Run speed check');
+    expect(screen.getByText('Stay off the belt')).toBeOnTheScreen();
+  });
+
+  test('shows only the stop warning when the stop after an overspeed is refused', async () => {
+    const machine = await openCalibratedRun(6, { commandSpeedUnit: 'mph' });
+    await pressButton('Increase Speed');
+    machine.behavior.refusesCommands = true;
+    await advanceTime(6000);
+    expect(screen.getByText("The treadmill didn't confirm the stop.")).toBeOnTheScreen();
+    expect(screen.queryByText('The belt ran faster than it was asked to')).toBeNull();
+  });
+
+  test('shows a toast for a refused change', async () => {
     await openLiveSession('bike', { refusesCommands: true });
     await pressButton('Increase Resistance');
     expect(screen.getByText('Machine rejected change')).toBeOnTheScreen();
   });
 
-  it("names the console's stop key after the session has closed", async () => {
+  test("names the console's stop key after the session has closed", async () => {
     await openCalibratedRun(6, { refusesCommands: true });
     await pressButton('End');
     await pressDialogButton('Discard');
@@ -92,20 +120,20 @@ describe('Live Session', () => {
     expect(screen.getByText(/Use the console's stop key/)).toBeOnTheScreen();
   });
 
-  it('disables the steppers of a machine without control', async () => {
+  test('disables the steppers of a machine without control', async () => {
     await openLiveSession('treadmill', { hasControlPoint: false });
     expect(getButton('Increase Speed')).toBeDisabled();
     expect(getButton('Increase Incline')).toBeDisabled();
     expect(screen.queryByRole('button', { name: 'Start belt' })).toBeNull();
   });
 
-  it('names the speed limit when it applies', async () => {
+  test('names the speed limit when it applies', async () => {
     await openCalibratedRun(12);
     await pressButton('Increase Speed');
     expect(screen.getByText('Your speed limit is 12.0 km/h')).toBeOnTheScreen();
   });
 
-  it('explains a stop by the overspeed guard', async () => {
+  test('explains a stop by the overspeed guard', async () => {
     await openCalibratedRun(6, { commandSpeedUnit: 'mph' });
     await pressButton('Increase Speed');
     await advanceTime(2000);
@@ -113,7 +141,7 @@ describe('Live Session', () => {
     expect(getButton('Increase Incline')).toBeDisabled();
   });
 
-  it('corrects the speed of a treadmill whose console shows mph', async () => {
+  test('corrects the speed of a treadmill whose console shows mph', async () => {
     // The machine reports 3.0, which is 4.83 km/h.
     await openCalibratedRun(4.83, { dataSpeedUnit: 'mph' });
     await pressButton(/or 3\.0 mph/);
@@ -122,7 +150,7 @@ describe('Live Session', () => {
     expect(screen.queryByText('Which speed does the console show?')).toBeNull();
   });
 
-  it('raises the power toward the selected zone', async () => {
+  test('raises the power toward the selected zone', async () => {
     const { machine } = await openLiveSession('bike');
     machine.setMetrics({ hr: 123, powerW: 100 });
     await pressControl('switch', 'Hold my zone');
@@ -133,12 +161,12 @@ describe('Live Session', () => {
 });
 
 describe('Paired devices', () => {
-  it("shows a strap's battery level", async () => {
+  test("shows a strap's battery level", async () => {
     await openPairedDevices('bike');
     expect(screen.getByText(/Connected, battery 64 %/)).toBeOnTheScreen();
   });
 
-  it('stores the name, the kind and the resistance format', async () => {
+  test('stores the name, the kind and the resistance format', async () => {
     const { getStoredMachine } = await openPairedDevices('bike');
     await pressButton(/^Machine 1/);
     await enterText('Name', ' Garage ');
@@ -154,7 +182,7 @@ describe('Paired devices', () => {
     expect(screen.queryByRole('button', { name: 'Save name' })).toBeNull();
   });
 
-  it('forgets a device after a confirmation', async () => {
+  test('forgets a device after a confirmation', async () => {
     const { getStoredMachine } = await openPairedDevices('bike');
     await pressButton(/^Machine 1/);
     await pressButton('Forget device');
@@ -163,7 +191,7 @@ describe('Paired devices', () => {
     expect(screen.queryByText('Machine 1')).toBeNull();
   });
 
-  it('connects a treadmill and calibrates it', async () => {
+  test('connects a treadmill and calibrates it', async () => {
     const { machine, getStoredMachine } = await openPairedDevices('treadmill');
     machine.behavior.commandSpeedUnit = 'mph';
     await pressButton(/^Machine 1/);

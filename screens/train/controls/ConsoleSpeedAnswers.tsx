@@ -31,20 +31,20 @@ export function ConsoleSpeedAnswers({
   }
 
   return (
-    <View>
-      <View style={styles.row}>
-        {SPEED_UNITS.map((unit) => (
-          <Button
-            key={unit}
-            variant="outline"
-            label={describeSpeed(rawSpeed * KMH_PER_SPEED_UNIT[unit])}
-            onPress={() => onAnswer(unit)}
-            style={styles.answer}
-          />
-        ))}
-      </View>
+    <View style={styles.row}>
+      {SPEED_UNITS.map((unit) => (
+        <Button
+          key={unit}
+          variant="outline"
+          shape="tile"
+          label={describeSpeed(rawSpeed * KMH_PER_SPEED_UNIT[unit])}
+          onPress={() => onAnswer(unit)}
+          style={styles.speed}
+        />
+      ))}
       <Button
-        variant="plain"
+        variant="outline"
+        shape="tile"
         label={t('controls.consoleSpeed.noDisplay')}
         onPress={() => onAnswer(undefined)}
         style={styles.noDisplay}
@@ -54,7 +54,7 @@ export function ConsoleSpeedAnswers({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  answer: { flex: 1, paddingHorizontal: SPACING.xs },
-  noDisplay: { marginBottom: -SPACING.lg },
+  row: { flexDirection: 'row', gap: SPACING.xs },
+  speed: { flex: 3 },
+  noDisplay: { flex: 2 },
 });

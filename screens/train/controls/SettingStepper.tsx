@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Stepper } from '../../../components/Stepper';
 import { useAccountServices } from '../../../context/AccountServicesContext';
 import { useServices } from '../../../context/ServicesContext';
 import { getManualRestriction, getSettingRanges } from '../../../domain/control/availability';
@@ -11,7 +10,7 @@ import type { MachineSetting } from '../../../domain/machine';
 import { useControlState } from '../../../hooks/useControlState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { ConnectedMachine } from '../../../services/devices/types';
-import { SpeedLimitNotice } from './SpeedLimitNotice';
+import { StepperTile } from './StepperTile';
 
 interface SettingStepperProps {
   machine: ConnectedMachine;
@@ -23,12 +22,10 @@ export function SettingStepper({ machine, setting }: SettingStepperProps): React
   const formatter = useFormatter();
   const { haptics } = useServices();
   const { machineController } = useAccountServices();
-  const isSpeed = setting === 'speedKmh';
   const value = useControlState((state) => state.settingValues[setting]);
   const isAwaitingBelt = useControlState((state) =>
-    isSpeed ? !state.isBeltMoving : state.countdownS !== undefined,
+    setting === 'speedKmh' ? !state.isBeltMoving : state.countdownS !== undefined,
   );
-  const isLimited = useControlState((state) => isSpeed && state.speedLimitCause === 'stepper');
   const range = getSettingRanges(machine)[setting];
   const isEnabled =
     machine.status === 'connected' && !isAwaitingBelt && !getManualRestriction(machine, setting);
@@ -44,15 +41,12 @@ export function SettingStepper({ machine, setting }: SettingStepperProps): React
   }
 
   return (
-    <>
-      <Stepper
-        label={t(setting === 'powerW' ? 'controls.targetPower' : `metrics.${setting}`)}
-        valueText={formatter.formatMetric(setting, value, machine.machineKind).text}
-        canDecrease={canStep(-1)}
-        canIncrease={canStep(1)}
-        onStep={stepSetting}
-      />
-      {isLimited && <SpeedLimitNotice />}
-    </>
+    <StepperTile
+      label={t(setting === 'powerW' ? 'controls.targetPower' : `metrics.${setting}`)}
+      quantity={formatter.formatMetric(setting, value, machine.machineKind)}
+      canDecrease={canStep(-1)}
+      canIncrease={canStep(1)}
+      onStep={stepSetting}
+    />
   );
 }

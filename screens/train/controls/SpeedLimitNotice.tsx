@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { useControlState } from '../../../hooks/useControlState';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { usePreferences } from '../../../hooks/usePreferences';
@@ -13,10 +14,18 @@ export function SpeedLimitNotice(): ReactElement | null {
   const isSpeedLimited = useControlState((state) => state.speedLimitCause !== undefined);
   if (!isSpeedLimited) return null;
   return (
-    <Banner
-      icon="speedometer-outline"
-      title={t('controls.speedLimit.title', { speed })}
-      message={t('controls.speedLimit.message')}
-    />
+    <View accessible role="alert" aria-live="polite">
+      <AppText variant="strong" isCentered maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {t('controls.speedLimit.title', { speed })}
+      </AppText>
+      <AppText
+        variant="caption"
+        tone="secondaryText"
+        isCentered
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {t('controls.speedLimit.message')}
+      </AppText>
+    </View>
   );
 }

@@ -1,11 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '../../../components/AppText';
+import { Button, type ButtonProps } from '../../../components/Button';
 import { Touchable } from '../../../components/Touchable';
 import { useAccountServices } from '../../../context/AccountServicesContext';
 import { useServices } from '../../../context/ServicesContext';
@@ -14,8 +13,12 @@ import { useTheme } from '../../../context/ThemeContext';
 import { useConnection } from '../../../hooks/useConnection';
 import { useControlState } from '../../../hooks/useControlState';
 
+interface StartBeltButtonProps extends Pick<ButtonProps, 'shape'> {
+  onStart: () => void;
+}
+
 /** Becomes the countdown after a tap. A second tap, or leaving the screen, cancels it. */
-export function StartBeltButton({ onStart }: { onStart: () => void }): ReactElement {
+export function StartBeltButton({ shape, onStart }: StartBeltButtonProps): ReactElement {
   const { t } = useTranslation();
   const { machineController } = useAccountServices();
   const isConnected = useConnection((state) => state.machine?.status === 'connected');
@@ -29,6 +32,7 @@ export function StartBeltButton({ onStart }: { onStart: () => void }): ReactElem
   }
   return (
     <Button
+      shape={shape}
       icon="walk"
       label={t('controls.startBelt')}
       isDisabled={!isConnected}
@@ -60,11 +64,22 @@ function Countdown({ countdownS, onCancel }: CountdownProps): ReactElement {
       style={[styles.countdown, { borderColor: colors.text }]}
     >
       <AppText variant="liveValue">{countdownS}</AppText>
-      <AppText variant="strong" style={styles.message}>
-        {t('controls.countdown.message')}
-      </AppText>
-      <Icon name="close" size={20} />
-      <AppText variant="strong">{t('common.cancel')}</AppText>
+      <View>
+        <AppText
+          variant="caption"
+          tone="secondaryText"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {t('controls.countdown.message')}
+        </AppText>
+        <AppText
+          variant="label"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.cancelLabel}
+        >
+          {t('common.cancel')}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
@@ -73,11 +88,11 @@ const styles = StyleSheet.create({
   countdown: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.xs,
     minHeight: SIZE.liveControl,
-    paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
     borderWidth: 2,
   },
-  message: { flex: 1, marginLeft: SPACING.sm },
+  cancelLabel: { fontWeight: '700' },
 });

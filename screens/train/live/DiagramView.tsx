@@ -1,8 +1,8 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import type { ChartAxis } from '../../../components/charts/axes';
 import { EmptyState } from '../../../components/EmptyState';
@@ -14,33 +14,41 @@ import { useLiveSession } from '../../../hooks/useLiveSession';
 import type { LiveSession } from '../../../services/session/types';
 import { formatDuration } from '../../../utils/Formatter';
 import { getChartMetric, MetricChart } from '../MetricChart';
-import { describeMetric } from '../metricDisplay';
+import { describeMetric, EFFORT_METRICS, getSourceMetric } from '../metricDisplay';
 
-const DIAGRAM_METRICS = ['speedKmh', 'powerW', 'cadence', 'hr'] as const;
 const WINDOW_S = 120;
 
-export function DiagramView(): ReactElement | null {
+export function DiagramView({ children }: PropsWithChildren): ReactElement | null {
   const { t } = useTranslation();
   const live = useLiveSession((liveSession) => liveSession);
   if (!live) return null;
 
-  const metrics = DIAGRAM_METRICS.filter((metric) => live.reportedMetrics.includes(metric));
-  if (metrics.length === 0) {
-    return (
-      <EmptyState
-        icon="pulse"
-        title={t('live.diagram.emptyTitle')}
-        message={t('live.diagram.emptyMessage')}
-      />
-    );
-  }
+  const [mainMetric, ...otherMetrics] = listDiagramMetrics(live);
   return (
-    <View style={styles.list}>
-      {metrics.map((metric) => (
+    <>
+      {mainMetric ? (
+        <DiagramCard metric={mainMetric} live={live} />
+      ) : (
+        <EmptyState
+          icon="pulse"
+          title={t('live.diagram.emptyTitle')}
+          message={t('live.diagram.emptyMessage')}
+        />
+      )}
+      {children}
+      {otherMetrics.map((metric) => (
         <DiagramCard key={metric} metric={metric} live={live} />
       ))}
-    </View>
+    </>
   );
+}
+
+/** The machine's main metric is first. Heart rate is second, which is next to the zone band. */
+function listDiagramMetrics({ session, reportedMetrics }: LiveSession): InstantMetric[] {
+  const effortMetrics = new Set(EFFORT_METRICS[session.machineKind].map(getSourceMetric));
+  const metrics = [...effortMetrics].filter((metric) => reportedMetrics.includes(metric));
+  if (reportedMetrics.includes('hr')) metrics.splice(1, 0, 'hr');
+  return metrics;
 }
 
 function DiagramCard({ metric, live }: { metric: InstantMetric; live: LiveSession }): ReactElement {
@@ -101,11 +109,11 @@ const CurrentValue = memo(function CurrentValue({
   return (
     <View accessible role="group" aria-label={`${label}: ${text}`} style={styles.value}>
       <AppText variant="liveValue">{value}</AppText>
-      <AppText variant="label" tone="secondaryText" maxFontSizeMultiplier={1.15}>
+      <AppText variant="label" tone="secondaryText" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {unit}
       </AppText>
       {metric === 'speedKmh' && machineKind === 'treadmill' && (
-        <AppText variant="label" maxFontSizeMultiplier={1.15} style={styles.pace}>
+        <AppText variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.pace}>
           {formatter.formatPace(metricValue, machineKind).text}
         </AppText>
       )}
@@ -125,7 +133,6 @@ function createTimeAxis(nowLabel: string): ChartAxis {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.sm },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

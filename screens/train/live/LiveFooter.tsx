@@ -6,12 +6,16 @@ import { Button } from '../../../components/Button';
 import { useAccountServices } from '../../../context/AccountServicesContext';
 import { useServices } from '../../../context/ServicesContext';
 import { SPACING } from '../../../context/theme';
+import { hasControllableBelt } from '../../../domain/control/availability';
 import { MIN_SESSION_DURATION_S } from '../../../domain/session/limits';
 import { useAction } from '../../../hooks/useAction';
+import { useConnection } from '../../../hooks/useConnection';
 import { useLiveSession } from '../../../hooks/useLiveSession';
 import { BeltButton } from '../controls/BeltButton';
+import { SpeedLimitNotice } from '../controls/SpeedLimitNotice';
+import { StepperDock } from '../controls/StepperDock';
 
-/** The controls that never need scrolling. */
+/** The controls that never need scrolling. A notice appears above them, so that none moves. */
 export function LiveFooter(): ReactElement {
   const { t } = useTranslation();
   const { haptics, showConfirmation } = useServices();
@@ -19,6 +23,8 @@ export function LiveFooter(): ReactElement {
   const state = useLiveSession((live) => live.session.state);
   const isTooShort = useLiveSession((live) => live.session.durationS < MIN_SESSION_DURATION_S);
   const isStorageFailing = useLiveSession((live) => live.isStorageFailing);
+  const hasBeltButton = useConnection(({ machine }) => hasControllableBelt(machine));
+  const shape = hasBeltButton ? 'tile' : 'block';
   const hasEnded = state === 'ended' || state === 'discarded';
   const isPaused = state === 'paused';
 
@@ -55,9 +61,17 @@ export function LiveFooter(): ReactElement {
   }
   return (
     <>
-      <BeltButton />
+      <SpeedLimitNotice />
+      <StepperDock />
       <View style={styles.row}>
+        {hasBeltButton && (
+          <View style={styles.beltButton}>
+            <BeltButton shape={shape} />
+          </View>
+        )}
         <Button
+          variant={hasBeltButton ? 'outline' : 'primary'}
+          shape={shape}
           icon={isPaused ? 'play' : 'pause'}
           label={isPaused ? t('live.resume') : t('live.pause')}
           isDisabled={state === 'connecting' || ending.isPending}
@@ -66,6 +80,7 @@ export function LiveFooter(): ReactElement {
         />
         <Button
           variant="outline"
+          shape={shape}
           icon="flag"
           label={t('live.end')}
           isLoading={ending.isPending}
@@ -79,5 +94,6 @@ export function LiveFooter(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  beltButton: { flex: 1.7 },
+  button: { flex: 1, paddingHorizontal: 0 },
 });

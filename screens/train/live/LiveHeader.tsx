@@ -30,8 +30,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.sm,
+    padding: SPACING.xs,
   },
   side: {
     width: SIZE.liveControl,

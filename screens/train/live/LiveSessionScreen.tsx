@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { CONTENT_COLUMN, SPACING } from '../../../context/theme';
+import { useTheme } from '../../../context/ThemeContext';
 import { useLiveSession } from '../../../hooks/useLiveSession';
 import { StrapRow } from '../connect/StrapRow';
 import { BeltButton } from '../controls/BeltButton';
-import { ControlNotices } from '../controls/ControlNotices';
+import { ConsoleSpeedCard } from '../controls/ConsoleSpeedCard';
 import { ControlsPanel } from '../controls/ControlsPanel';
 import { ProgramProgress } from '../programs/ProgramProgress';
 import { QuestView } from '../quest/QuestView';
@@ -25,41 +26,29 @@ const MODE_VIEWS = { dashboard: DashboardView, diagram: DiagramView, quest: Ques
 
 /** Each part subscribes to its own values, so that a packet does not render this whole screen. */
 export function LiveSessionScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { colors } = useTheme();
   const mode = useLiveSession((live) => live.mode);
   const isWaitingForData = useLiveSession((live) => live.session.state === 'connecting');
   useExitWithoutSession();
 
   if (mode === undefined) return <Screen isScrollable={false}>{null}</Screen>;
 
-  const ModeView = MODE_VIEWS[mode];
-  // Momentum Quest cannot be played while its gauge is out of view.
-  const isModeViewFirst = mode === 'quest';
-  const statusCards = (
-    <>
-      <ProgramProgress />
-      <ZoneBand />
-    </>
-  );
-
+  const ModeView = isWaitingForData ? StartMovingView : MODE_VIEWS[mode];
   return (
     <Screen isScrollable={false} footer={<LiveFooter />}>
       <LiveHeader />
       <LiveBanner />
-      <ScrollView contentContainerStyle={styles.content}>
-        <ControlNotices />
+      <ScrollView
+        style={[styles.scrollView, { borderColor: colors.track }]}
+        contentContainerStyle={styles.content}
+      >
         <ModeSwitcher selectedMode={mode} />
-        {!isModeViewFirst && statusCards}
-        {isWaitingForData ? (
-          <EmptyState
-            icon="walk"
-            title={t('live.startMoving.title')}
-            message={t('live.startMoving.message')}
-          />
-        ) : (
-          <ModeView />
-        )}
-        {isModeViewFirst && statusCards}
+        {/* Each view puts these cards where they do not push its main numbers out of view. */}
+        <ModeView>
+          <ConsoleSpeedCard />
+          <ProgramProgress />
+          <ZoneBand isHeartRateVisible={ModeView !== DiagramView} />
+        </ModeView>
         <ControlsPanel />
         <StrapRow safetyControls={<BeltButton />} />
       </ScrollView>
@@ -67,6 +56,21 @@ export function LiveSessionScreen(): ReactElement {
   );
 }
 
+function StartMovingView({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <EmptyState
+        icon="walk"
+        title={t('live.startMoving.title')}
+        message={t('live.startMoving.message')}
+      />
+      {children}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN, gap: SPACING.md, paddingBottom: SPACING.md },
+  scrollView: { borderBottomWidth: 1 },
+  content: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingBottom: SPACING.md },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ZoneBadge } from '../../../components/ZoneBadge';
 import { RADIUS, SIZE, SPACING } from '../../../context/theme';
@@ -14,13 +14,20 @@ import { useLiveSession } from '../../../hooks/useLiveSession';
 import type { LinkStatus } from '../../../services/devices/types';
 import { joinDetails } from '../joinDetails';
 
-/** Shown while there is a strap. */
-export function ZoneBand(): ReactElement | null {
-  const strapStatus = useConnection((state) => state.strap?.status);
-  return strapStatus ? <ZoneCard strapStatus={strapStatus} /> : null;
+interface ZoneBandProps {
+  isHeartRateVisible: boolean;
 }
 
-function ZoneCard({ strapStatus }: { strapStatus: LinkStatus }): ReactElement {
+/** Shown while there is a strap. */
+export function ZoneBand(props: ZoneBandProps): ReactElement | null {
+  const strapStatus = useConnection((state) => state.strap?.status);
+  return strapStatus ? <ZoneCard {...props} strapStatus={strapStatus} /> : null;
+}
+
+function ZoneCard({
+  isHeartRateVisible,
+  strapStatus,
+}: ZoneBandProps & { strapStatus: LinkStatus }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatter = useFormatter();
@@ -52,15 +59,25 @@ function ZoneCard({ strapStatus }: { strapStatus: LinkStatus }): ReactElement {
     >
       <View style={styles.header}>
         {currentZone && <ZoneBadge zone={currentZone} />}
-        <AppText variant="strong" style={styles.fill}>
+        <AppText
+          variant="strong"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.fill}
+        >
           {describeZone()}
         </AppText>
-        <View style={styles.value}>
-          <AppText variant="liveValue">{formatter.formatNumber(hr)}</AppText>
-          <AppText variant="label" tone="secondaryText">
-            {t('units.bpm')}
-          </AppText>
-        </View>
+        {isHeartRateVisible && (
+          <View style={styles.value}>
+            <AppText variant="liveValue">{formatter.formatNumber(hr)}</AppText>
+            <AppText
+              variant="label"
+              tone="secondaryText"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
+              {t('units.bpm')}
+            </AppText>
+          </View>
+        )}
       </View>
       <View style={styles.band}>
         {HEART_RATE_ZONES.map((zone) => (

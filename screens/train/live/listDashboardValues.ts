@@ -20,13 +20,14 @@ export function listDashboardValues(
   formatter: Formatter,
   { session, metrics, reportedMetrics }: LiveSession,
   confirmedTargets: MetricValues,
+  hiddenMetric?: DisplayMetric,
 ): LabeledQuantity[] {
   function describeAvailable(candidates: readonly DisplayMetric[]): LabeledQuantity[] {
     return candidates.flatMap((metric) => {
       const sourceMetric = getSourceMetric(metric);
       const isReported = reportedMetrics.includes(sourceMetric);
       const value = isReported ? metrics[sourceMetric] : confirmedTargets[sourceMetric];
-      if (!isReported && value === undefined) return [];
+      if (metric === hiddenMetric || (!isReported && value === undefined)) return [];
       return [describeMetric(formatter, session.machineKind, metric, value)];
     });
   }

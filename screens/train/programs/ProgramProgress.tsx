@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -43,10 +43,19 @@ export function ProgramProgress(): ReactElement | null {
     <Card role="group" aria-label={program.name} style={styles.card}>
       <View style={styles.header}>
         <View style={styles.fill}>
-          <AppText variant="cardTitle" aria-live="polite">
+          <AppText
+            variant="cardTitle"
+            aria-live="polite"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {getSegmentTitle(t, current.segment)}
           </AppText>
-          <AppText variant="caption" tone="secondaryText" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            tone="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {joinDetails([position, program.name])}
           </AppText>
         </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { Card } from '../../../components/Card';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useAccountServices } from '../../../context/AccountServicesContext';
 import { getAutomaticRestriction } from '../../../domain/control/availability';
@@ -39,11 +40,13 @@ export function ProgramSpeedSwitch(): ReactElement | null {
   }
 
   return (
-    <SwitchRow
-      label={t('programs.live.setSpeed')}
-      description={getDescription()}
-      value={isEnabled}
-      onChange={setEnabled}
-    />
+    <Card>
+      <SwitchRow
+        label={t('programs.live.setSpeed')}
+        description={getDescription()}
+        value={isEnabled}
+        onChange={setEnabled}
+      />
+    </Card>
   );
 }

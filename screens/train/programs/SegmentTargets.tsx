@@ -51,6 +51,7 @@ export function SegmentTargets({
             label={getLabel(setting)}
             value={value}
             unit={unit}
+            variant="liveValue"
             style={styles.target}
           />
         );

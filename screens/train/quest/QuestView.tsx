@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -20,10 +20,10 @@ import { VictoryCard } from './VictoryCard';
 const CELEBRATION_DURATION_S = 5;
 /** A shorter window cannot show both cards, so the target comes before the rival. */
 const MIN_TALL_WINDOW_HEIGHT = 740;
-const PORTRAIT_WIDTH_FRACTION = 0.36;
+const PORTRAIT_WIDTH_FRACTION = 0.33;
 const MAX_PORTRAIT_SIZE = 160;
 
-export function QuestView(): ReactElement {
+export function QuestView({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { questRunner } = useAccountServices();
@@ -58,6 +58,7 @@ export function QuestView(): ReactElement {
         )}
       </View>
       <QuestStatistics xp={progress.xp} turn={challenge?.turn} live={live} />
+      {children}
       {rivalsBeaten === 0 && (
         <AppText variant="label" tone="secondaryText" isCentered>
           {t('quest.hint', { xp: XP_PER_SECOND })}

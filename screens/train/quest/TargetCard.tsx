@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { RADIUS, scaleSize, SPACING } from '../../../context/theme';
@@ -63,7 +63,11 @@ export function TargetCard({ challenge, live }: TargetCardProps): ReactElement {
         </AppText>
         <View style={[styles.status, { backgroundColor: colors[color] }]}>
           <Icon name={icon} size={22} color={colors.onPrimary} />
-          <AppText variant="sectionTitle" tone="onPrimary">
+          <AppText
+            variant="sectionTitle"
+            tone="onPrimary"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {t(labelKey)}
           </AppText>
         </View>
@@ -105,8 +109,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.lg,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.md,
     borderRadius: RADIUS.pill,
   },
 });
