@@ -3,7 +3,7 @@ import { Profiler } from 'react';
 
 import { App } from '../../App';
 import type { MetricValues, Session } from '../../domain/session/types';
-import { buildSessionWithSamples, storeSession } from '../support/buildSession';
+import { buildSession, buildSessionWithSamples, storeSession } from '../support/buildSession';
 import { launchSignedIn, type LaunchOptions } from '../support/launchServices';
 import { lockScreen, unlockScreen } from '../support/lockScreen';
 import {
@@ -84,6 +84,18 @@ describe('Momentum Quest', () => {
     await endWorkout();
     expect(screen.getByLabelText('Rivals beaten: 1')).toBeOnTheScreen();
     expect(screen.getByLabelText('XP: 220')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [0, 'Moss wins this one. Next time, hold the target to earn XP.'],
+    [200, 'You made it to level 2, with Lido up next.'],
+    [220, 'You finished on level 2, with Lido down to 90 % energy.'],
+  ])('describes the outcome of %d XP', async (xp, expectedText) => {
+    const { phone, services, accountServices } = await launchSignedIn();
+    await storeSession(accountServices.database, buildSession({ modesUsed: ['quest'], xp }));
+    await mountApp(phone, services);
+    await pressButton(/^Last workout/);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
 

@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Statistic } from '../../../components/Statistic';
 import { SPACING } from '../../../context/theme';
 import {
+  FULL_ENERGY,
   getCurrentRival,
   getRivalMood,
   RIVAL_IDS,
@@ -26,6 +27,14 @@ export function QuestResults({ session }: { session: Session }): ReactElement | 
   if (!session.modesUsed.includes('quest')) return null;
 
   const { id, level, energy } = getCurrentRival(session.xp);
+
+  function describeOutcome(): string {
+    const name = t(`quest.rivals.${id}.name`);
+    if (session.xp === 0) return t('quest.results.noScore', { name });
+    if (energy === FULL_ENERGY) return t('quest.results.nextRival', { name, level });
+    return t('quest.results.weakenedRival', { name, level, energy });
+  }
+
   return (
     <Card title={t('modes.quest.name')}>
       <View style={styles.statistics}>
@@ -50,7 +59,7 @@ export function QuestResults({ session }: { session: Session }): ReactElement | 
         ))}
       </View>
       <AppText variant="label" tone="secondaryText">
-        {t('quest.results.unbeaten', { name: t(`quest.rivals.${id}.name`), level, energy })}
+        {describeOutcome()}
       </AppText>
     </Card>
   );
