@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '../../components/AppText';
 import { DeviceIcon } from '../../components/DeviceIcon';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -34,10 +34,10 @@ export function RunningSessionBar(): ReactElement | null {
     >
       <DeviceIcon kind={live.session.machineKind} size={28} color={colors.onPrimary} />
       <View style={styles.text}>
-        <AppText variant="strong" tone="onPrimary">
+        <AppText variant="strong" tone="onPrimary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {status}
         </AppText>
-        <AppText variant="caption" tone="onPrimary">
+        <AppText variant="caption" tone="onPrimary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t('live.return')}
         </AppText>
       </View>
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     ...CONTENT_COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     minHeight: SIZE.liveControl,
     marginVertical: SPACING.xs,
     paddingHorizontal: SPACING.md,

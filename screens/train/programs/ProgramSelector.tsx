@@ -76,7 +76,7 @@ export function ProgramSelector({
               ? 'programs.selector.mismatch'
               : 'programs.selector.hint',
           )}
-          leading={<Icon name="trending-up" />}
+          leading={<Icon name="trending-up" size={28} />}
           onPress={() => setIsSheetOpen(true)}
         />
       )}

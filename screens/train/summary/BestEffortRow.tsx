@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { RowText } from '../../../components/RowText';
 import { SPACING } from '../../../context/theme';
@@ -60,8 +59,7 @@ export function BestEffortRow({ effort, machineKind }: BestEffortRowProps): Reac
           color={isCurrentRecord ? colors.onPrimary : colors.text}
         />
       </View>
-      <RowText title={title} subtitle={subtitle} />
-      <AppText variant="cardTitle">{valueText}</AppText>
+      <RowText title={title} subtitle={subtitle} value={valueText} />
     </View>
   );
 }

@@ -33,13 +33,12 @@ export function ZoneDurations({ session }: { session: Session }): ReactElement |
             <ZoneBadge zone={zone} />
             <View aria-hidden style={styles.details}>
               <View style={styles.labels}>
-                <AppText variant="label" style={styles.name}>
-                  {name}
-                  {'  '}
+                <View style={styles.name}>
+                  <AppText variant="label">{name}</AppText>
                   <AppText variant="caption" tone="secondaryText">
                     {t('zones.bpmRange', { minBpm, maxBpm })}
                   </AppText>
-                </AppText>
+                </View>
                 <AppText variant="strong">{formatDuration(durationS)}</AppText>
               </View>
               <ProgressBar
@@ -62,5 +61,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   details: { flex: 1, gap: SPACING.xs },
   labels: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  name: { flex: 1 },
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
 });
