@@ -12,7 +12,7 @@ describe.each([
   ['running', false],
   ['suspended', true],
 ])('with the screen locked for 2 min and timers %s', (_timerState, areTimersSuspended) => {
-  it('shows and saves 120 s with 120 samples', async () => {
+  test('shows and saves 120 s with 120 samples', async () => {
     const { phone, readSavedRide } = await renderRide();
     await lockScreen(phone, { areTimersSuspended });
     await advanceTime(LOCKED_DURATION_MS);
@@ -29,7 +29,7 @@ describe.each([
     });
   });
 
-  it('saves the same ride when packets are up to 900 ms late', async () => {
+  test('saves the same ride when packets are up to 900 ms late', async () => {
     const { phone, bike, readSavedRide } = await renderRide();
     bike.jitterMs = 900;
     await lockScreen(phone, { areTimersSuspended });
@@ -44,14 +44,14 @@ describe.each([
   });
 });
 
-it('shows elapsed time and distance in the foreground notification', async () => {
+test('shows elapsed time and distance in the foreground notification', async () => {
   const { phone } = await renderRide();
   await lockScreen(phone);
   await advanceTime(LOCKED_DURATION_MS);
   expect(phone.libraries.backgroundActions.runningService?.taskDesc).toMatch(/2:00.+1\.20\skm/);
 });
 
-it('continues a workout that a process death interrupted', async () => {
+test('continues a workout that a process death interrupted', async () => {
   const { phone, accountServices } = await renderRide();
   await advanceTime(30_000);
   screen.unmount();

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, pressButton, renderApp } from '../support/renderApp';
 import { startWorkout } from '../support/trainingActions';
 
-it('sends Set Target Inclination on a tap and shows the new value on the card', async () => {
+test('sends Set Target Inclination on a tap and shows the new value on the card', async () => {
   const { phone } = await renderApp();
   const treadmill = phone.bleTransport.addMachine('treadmill');
   await startWorkout(treadmill);

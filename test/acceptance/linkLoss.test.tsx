@@ -12,7 +12,7 @@ async function rideFor30Seconds() {
   return ride;
 }
 
-it('reconnects for 60 s after the machine powers off, then saves the session', async () => {
+test('reconnects for 60 s after the machine powers off, then saves the session', async () => {
   const { bike, readSavedRide } = await rideFor30Seconds();
   await runAction(() => bike.powerOff());
   await advanceTime(59_000);
@@ -23,7 +23,7 @@ it('reconnects for 60 s after the machine powers off, then saves the session', a
   expect(await readSavedRide()).toMatchObject(RIDE_BEFORE_LINK_LOSS);
 });
 
-it('names Bluetooth as the cause while it is off, and records the gap when it is on', async () => {
+test('names Bluetooth as the cause while it is off, and records the gap when it is on', async () => {
   const { phone } = await rideFor30Seconds();
   await runAction(() => phone.bleTransport.setAdapterState('off'));
   await advanceTime(20_000);
@@ -50,7 +50,7 @@ describe.each([
     return ride;
   }
 
-  it.each([61, 3600])(
+  test.each([61, 3600])(
     'saves the session as at the link loss after an outage of %i s',
     async (outageS) => {
       const { readSavedRide } = await loseLinkWhileLocked(outageS);
@@ -59,7 +59,7 @@ describe.each([
     },
   );
 
-  it('loses no time or distance in an outage of 20 s', async () => {
+  test('loses no time or distance in an outage of 20 s', async () => {
     await loseLinkWhileLocked(20);
     expect(screen.getByLabelText('Time: 2:00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Distance: 1.20 km')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Sample, Session } from '../../domain/session/types';
+import { DAY_MS } from '../../utils/durations';
 import { buildSession, buildSessionWithSamples, storeSession } from '../support/buildSession';
 import { launchSignedIn, type LaunchOptions } from '../support/launchServices';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../support/renderApp';
 import { openHistory } from '../support/trainingActions';
 
-const DAY_MS = 86_400_000;
 const RIDE = buildSession({ startedAtMs: Date.parse('2027-03-09T17:00:00Z'), distanceM: 16_093 });
 const ROW = buildSession({
   machineKind: 'rower',
