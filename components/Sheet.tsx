@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, RADIUS, SIZE, SPACING } from '../context/theme';
 import { useTheme } from '../context/ThemeContext';
+import { useIsFirstModal } from '../hooks/useIsFirstModal';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ToastHost } from './ToastHost';
@@ -16,13 +17,15 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal panel at the bottom of the screen. It is open while it is mounted. */
+/** A modal panel at the bottom of the screen. It is open while it is mounted, one at a time. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFirstModal = useIsFirstModal();
   return (
     <Modal
+      visible={isFirstModal}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -7,6 +7,7 @@ import { buildSession, storeSession } from '../support/buildSession';
 import { buildDistance } from '../support/healthRecords';
 import { launchSignedIn, type LaunchOptions } from '../support/launchServices';
 import {
+  advanceTime,
   enterText,
   mountApp,
   pressButton,
@@ -14,6 +15,7 @@ import {
   pressDialogButton,
   runAction,
 } from '../support/renderApp';
+import { startBikeSession } from '../support/startBikeSession';
 
 /** Opens Progress with a 13.5 km ride on Sunday 7 March, one today, and 72 kg on 8 March. */
 async function renderProgress(options?: LaunchOptions) {
@@ -73,6 +75,27 @@ describe('periods', () => {
 
     expect(screen.getByLabelText('Distance: 17.50 km')).toBeOnTheScreen();
     expect(screen.getByText('4.00 km')).toBeOnTheScreen();
+  });
+});
+
+describe('a session that ends by link loss while the weight sheet is open', () => {
+  beforeEach(async () => {
+    const app = await renderProgress();
+    await runAction(() => startBikeSession(app));
+    await advanceTime(3000);
+    await pressButton('Add weight');
+    await runAction(() => app.phone.bleTransport.setAdapterState('off'));
+    await advanceTime(61_000);
+  });
+
+  test('opens no second sheet', () => {
+    expect(screen.queryByText('Connection lost')).not.toBeOnTheScreen();
+  });
+
+  test('shows its notice after the weight sheet closes', async () => {
+    await pressButton('Close');
+
+    expect(screen.getByText('Connection lost')).toBeOnTheScreen();
   });
 });
 
