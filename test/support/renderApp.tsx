@@ -9,8 +9,6 @@ import type { AppServices } from '../../services/createServices';
 import type { TestPhone } from './createTestPhone';
 import { launchSignedIn, type LaunchOptions } from './launchServices';
 
-// Fake timers delay react-query's `setTimeout(0)` by 1 ms when another timer causes it.
-notifyManager.setScheduler(queueMicrotask);
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 // The ScrollView mock has no native tag, which Reanimated needs to observe the scroll offset.
