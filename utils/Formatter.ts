@@ -5,6 +5,7 @@ import type { MachineKind } from '../domain/machine';
 import type { Preferences } from '../domain/preferences';
 import type { UnitSystem } from '../domain/profile';
 import type { InstantMetric } from '../domain/session/types';
+import { splitDuration } from './durations';
 import { KG_PER_POUND, KM_PER_MILE, M_PER_MILE } from './units';
 
 const ABSENT_VALUE = '--';
@@ -62,13 +63,11 @@ function createQuantity(value: string, unit: string): Quantity {
 
 /** Returns m:ss, or h:mm:ss from one hour. */
 export function formatDuration(durationS: number): string {
-  const totalS = Math.round(durationS);
-  const hours = Math.floor(totalS / 3600);
-  const minutes = Math.floor(totalS / 60) % 60;
-  const seconds = String(totalS % 60).padStart(2, '0');
+  const { hours, minutes, seconds } = splitDuration(Math.round(durationS));
+  const padDigits = (value: number): string => String(value).padStart(2, '0');
   return hours > 0
-    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
-    : `${minutes}:${seconds}`;
+    ? `${hours}:${padDigits(minutes)}:${padDigits(seconds)}`
+    : `${minutes}:${padDigits(seconds)}`;
 }
 
 /** Formats stored values, which are metric, in the user's language, units and date formats. */

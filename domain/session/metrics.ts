@@ -48,10 +48,6 @@ export function holdStrapHr(held: HeldValues, hr: number | undefined, timeMs: nu
   return { ...held, strapHr: hr === undefined ? undefined : holdValue(held.strapHr, hr, timeMs) };
 }
 
-export function getStrapHr({ heldValues, timeMs }: MetricSources): number | undefined {
-  return getUnexpiredValue(heldValues.strapHr, timeMs);
-}
-
 /** Returns the metrics at `timeMs`, after the hold, strap precedence and stale-value rules. */
 export function getCurrentMetrics(sources: MetricSources): MetricValues {
   const metrics: MetricValues = {};
@@ -59,7 +55,7 @@ export function getCurrentMetrics(sources: MetricSources): MetricValues {
     const value = getUnexpiredValue(sources.heldValues[metric], sources.timeMs);
     if (value !== undefined) metrics[metric] = value;
   }
-  const strapHr = getStrapHr(sources);
+  const strapHr = getUnexpiredValue(sources.heldValues.strapHr, sources.timeMs);
   if (strapHr !== undefined) metrics.hr = strapHr;
   for (const metric of listStaleMetrics(sources)) {
     if (metrics[metric] !== undefined) metrics[metric] = 0;

@@ -1,4 +1,4 @@
-import { getCurrentMetrics, getStrapHr } from '../../domain/session/metrics';
+import { getCurrentMetrics } from '../../domain/session/metrics';
 import { isMovingWhilePaused } from '../../domain/session/phases';
 import { getSession, type RecordingState } from '../../domain/session/recordingState';
 import { INSTANT_METRICS, type InstantMetric, type Sample } from '../../domain/session/types';
@@ -20,7 +20,6 @@ export function buildLiveSession(
     mode: state.mode,
     pauseReason: state.phase.name === 'paused' ? state.phase.reason : undefined,
     metrics: reuseIfEqual(previous.metrics, metrics),
-    isHrFromStrap: getStrapHr(state) !== undefined,
     reportedMetrics: reuseIfEqual(previous.reportedMetrics, reportedMetrics),
     recentSamples,
     isMovingWhilePaused: isMovingWhilePaused(state),

@@ -17,8 +17,6 @@ export interface LiveSession {
   pauseReason?: PauseReason;
   /** The current values, after the hold, standstill and strap precedence rules. */
   metrics: MetricValues;
-  /** True when `metrics.hr` is the strap's value. */
-  isHrFromStrap: boolean;
   /** Every metric that has had a value in this session. The array is replaced only on a change. */
   reportedMetrics: readonly InstantMetric[];
   /** The last 120 samples, oldest first. */

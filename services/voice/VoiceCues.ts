@@ -1,5 +1,6 @@
 import type { Language } from '../../domain/preferences';
 import type { Sample } from '../../domain/session/types';
+import { splitDuration } from '../../utils/durations';
 import type { Unsubscribe } from '../../utils/Emitter';
 import { M_PER_MILE } from '../../utils/units';
 import type { AccountContext } from '../AccountContext';
@@ -67,10 +68,11 @@ export class VoiceCues {
 
   /** Uses words, because speech engines read "10:05" as a time of day. */
   describeDuration(durationS: number): string {
+    const { hours, minutes, seconds } = splitDuration(durationS);
     const parts = [
-      { translationKey: 'voice.hours', count: Math.floor(durationS / 3600) },
-      { translationKey: 'voice.minutes', count: Math.floor(durationS / 60) % 60 },
-      { translationKey: 'voice.seconds', count: durationS % 60 },
+      { translationKey: 'voice.hours', count: hours },
+      { translationKey: 'voice.minutes', count: minutes },
+      { translationKey: 'voice.seconds', count: seconds },
     ] as const;
     return parts
       .filter(({ count }) => count > 0)

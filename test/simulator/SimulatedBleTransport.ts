@@ -87,7 +87,7 @@ export class SimulatedBleTransport implements BleTransport {
     this.settlePendingAttempts();
   }
 
-  dropAllLinks(): void {
+  private dropAllLinks(): void {
     for (const device of this.devices) device.dropLink();
   }
 
