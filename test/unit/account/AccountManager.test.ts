@@ -67,6 +67,19 @@ describe('signOut', () => {
     expect(await phone.tokenStore.readCredentials()).toBeUndefined();
   });
 
+  test('restores the default preferences', async () => {
+    const { services, accountManager } = await launchWithSession();
+    await accountManager.signOut();
+    expect(services.preferences.store.getState().appearance).toBe('system');
+  });
+
+  test('leaves no pending timer', async () => {
+    const { accountManager } = await launchWithSession();
+    await accountManager.signOut();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
   test('removes cached values', async () => {
     const { accountManager, accountServices } = await launchWithSession();
     await accountServices.accountStorage.writeValue('cache/value', 1);

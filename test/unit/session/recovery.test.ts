@@ -121,6 +121,17 @@ describe('continueSession', () => {
     expect(await countRows(app, 'sample')).toBe(30);
   });
 
+  test('queues a synced session for another Health Connect write', async () => {
+    const app = await interruptRide(30);
+    await app.database.runStatement(`UPDATE session SET hc_sync_state = 'synced'`);
+    await app.recorder.recoverUnfinishedSession();
+
+    await app.recorder.continueSession();
+    await app.recorder.endSession();
+
+    expect(await app.sessionLibrary.getLatestSession()).toMatchObject({ hcSyncState: 'pending' });
+  });
+
   test('removes the session from the finished ones', async () => {
     const app = await recoverRide();
     await app.recorder.continueSession();
