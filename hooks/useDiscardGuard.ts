@@ -1,12 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../context/ServicesContext';
+import { useConfirmation } from './useConfirmation';
 
 /** Returns a function that asks whether to discard unsaved changes. */
 export function useDiscardConfirmation(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const { showConfirmation } = useServices();
+  const showConfirmation = useConfirmation();
   return () =>
     showConfirmation({
       title: t('common.discardChanges'),

@@ -9,8 +9,8 @@ import { EmptyState } from '../../components/EmptyState';
 import type { IconButtonProps } from '../../components/IconButton';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { Screen } from '../../components/Screen';
-import { useServices } from '../../context/ServicesContext';
 import { CONTENT_COLUMN, SPACING } from '../../context/theme';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { CoachIntroduction } from './CoachIntroduction';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -21,7 +21,7 @@ import { useQuickActions, type CoachScreenProps } from './useQuickActions';
 
 export function CoachScreen({ navigation, route }: CoachScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { showConfirmation } = useServices();
+  const showConfirmation = useConfirmation();
   const thread = useCoachThread();
   const dietaryProfile = useDietaryProfile();
   const sender = useMessageSender();
@@ -49,7 +49,6 @@ export function CoachScreen({ navigation, route }: CoachScreenProps): ReactEleme
       title: t('coach.clearTitle'),
       message: t('coach.clearMessage'),
       confirmLabel: t('coach.clearConfirm'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) clearThread.mutate();

@@ -5,8 +5,8 @@ import Toast from 'react-native-toast-message';
 
 import type { ButtonProps } from '../../components/Button';
 import { useAccountServices } from '../../context/AccountServicesContext';
-import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import type { CoachStackParamList, TabScreenProps } from '../../navigation/types';
 import type { MessageSender } from './useMessageSender';
 
@@ -29,7 +29,7 @@ export function useQuickActions({
   hasDietaryProfile,
 }: QuickActionOptions): ButtonProps[] {
   const { t } = useTranslation();
-  const { showConfirmation } = useServices();
+  const showConfirmation = useConfirmation();
   const { sessionLibrary } = useAccountServices();
 
   function requestMealPlan(): void {
@@ -53,7 +53,6 @@ export function useQuickActions({
         title: t('coach.confirmFeedback'),
         message: t('coach.dataNotice'),
         confirmLabel: t('coach.send'),
-        cancelLabel: t('common.cancel'),
       }));
     if (!isConfirmed) return;
     const session = await sessionLibrary.getSession(sessionId);

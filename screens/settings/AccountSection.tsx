@@ -10,13 +10,15 @@ import { Section } from '../../components/Section';
 import { useAccountServices } from '../../context/AccountServicesContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useHasLiveSession } from '../../hooks/useLiveSession';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { accountManager, showConfirmation } = useServices();
+  const { accountManager } = useServices();
+  const showConfirmation = useConfirmation();
   const { account } = useAccountServices();
   const hasLiveSession = useHasLiveSession();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
@@ -25,7 +27,6 @@ export function AccountSection(): ReactElement {
       title: t('account.signOutTitle'),
       message: t('account.signOutMessage'),
       confirmLabel: t('account.signOut'),
-      cancelLabel: t('common.cancel'),
     });
     if (isConfirmed) await accountManager.signOut();
   });

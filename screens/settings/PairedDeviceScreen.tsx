@@ -11,10 +11,10 @@ import { QueryView } from '../../components/QueryView';
 import { RowText } from '../../components/RowText';
 import { Screen } from '../../components/Screen';
 import { useAccountServices } from '../../context/AccountServicesContext';
-import { useServices } from '../../context/ServicesContext';
 import { SPACING } from '../../context/theme';
 import type { Device } from '../../domain/device';
 import { useAction } from '../../hooks/useAction';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDevices } from '../../hooks/useDevices';
 import { useLiveSession } from '../../hooks/useLiveSession';
 import type { RootScreenProps } from '../../navigation/types';
@@ -48,7 +48,7 @@ interface DeviceDetailsProps {
 
 function DeviceDetails({ device, onForgotten }: DeviceDetailsProps): ReactElement {
   const { t } = useTranslation();
-  const { showConfirmation } = useServices();
+  const showConfirmation = useConfirmation();
   const { connectionManager } = useAccountServices();
   const status = useDeviceStatus(device);
   const isInSession = useLiveSession((live) => live.session.deviceId === device.id);
@@ -59,7 +59,6 @@ function DeviceDetails({ device, onForgotten }: DeviceDetailsProps): ReactElemen
       title: t('pairedDevices.forget.title', { name }),
       message: t('pairedDevices.forget.message'),
       confirmLabel: t('pairedDevices.forget.confirm'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

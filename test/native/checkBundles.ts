@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import * as z from 'zod';
 
+import { calculateSum } from '../../utils/statistics';
 import { createOutputDirectory, PROJECT_DIRECTORY, runExpo } from './runExpo';
 
 const PLATFORMS = ['android', 'ios'] as const;
@@ -27,9 +28,9 @@ function readOutputJson(filePath: string): unknown {
 }
 
 function formatTotalSize(filePaths: string[]): string {
-  const byteCount = [...new Set(filePaths)]
-    .map((filePath) => statSync(path.join(outputDirectory, filePath)).size)
-    .reduce((sum, size) => sum + size, 0);
+  const byteCount = calculateSum(
+    [...new Set(filePaths)].map((filePath) => statSync(path.join(outputDirectory, filePath)).size),
+  );
   return `${(byteCount / 1e6).toFixed(2)} MB`;
 }
 

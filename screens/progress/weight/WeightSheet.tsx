@@ -8,8 +8,8 @@ import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { Sheet } from '../../../components/Sheet';
 import { useAccountServices } from '../../../context/AccountServicesContext';
-import { useServices } from '../../../context/ServicesContext';
 import type { WeightEntry } from '../../../domain/progress/weight';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardGuard';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLocalMutation } from '../../../hooks/useLocalQuery';
@@ -27,7 +27,7 @@ interface WeightSheetProps {
 
 export function WeightSheet({ editedEntry, entries, onClose }: WeightSheetProps): ReactElement {
   const { t, i18n } = useTranslation();
-  const { showConfirmation } = useServices();
+  const showConfirmation = useConfirmation();
   const confirmDiscard = useDiscardConfirmation();
   const { weightLog } = useAccountServices();
   const formatter = useFormatter();
@@ -62,7 +62,6 @@ export function WeightSheet({ editedEntry, entries, onClose }: WeightSheetProps)
       title: t('weight.deleteTitle'),
       message: t('weight.deleteMessage'),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) deletion.mutate(entry, { onSuccess: onClose });

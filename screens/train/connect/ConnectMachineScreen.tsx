@@ -6,8 +6,8 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { ShareDiagnosticsButton } from '../../../components/ShareDiagnosticsButton';
 import { useAccountServices } from '../../../context/AccountServicesContext';
-import { useServices } from '../../../context/ServicesContext';
 import { useAction } from '../../../hooks/useAction';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import type { TabScreenProps, TrainStackParamList } from '../../../navigation/types';
 import type { DiscoveredDevice } from '../../../services/devices/types';
 import { DeviceRow } from './DeviceRow';
@@ -24,7 +24,7 @@ export function ConnectMachineScreen({
   route,
 }: TabScreenProps<TrainStackParamList, 'ConnectMachine'>): ReactElement {
   const { t } = useTranslation();
-  const { showConfirmation } = useServices();
+  const showConfirmation = useConfirmation();
   const { connectionManager, recorder, workoutControls } = useAccountServices();
   const { status, devices } = useDeviceScan();
   const attempt = useConnectAttempt((result) => {
@@ -49,7 +49,6 @@ export function ConnectMachineScreen({
         title: t('connect.endOpenWorkout.title'),
         message: t('connect.endOpenWorkout.message'),
         confirmLabel: t('connect.endOpenWorkout.confirm'),
-        cancelLabel: t('common.cancel'),
       });
       if (!isConfirmed) return;
       await workoutControls.endWorkout();

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 
 import { useAccountServices } from '../../../context/AccountServicesContext';
-import { useServices } from '../../../context/ServicesContext';
 import { useAction } from '../../../hooks/useAction';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 
 /** Returns a function that asks for confirmation and then deletes the session. */
 export function useDeleteSession(sessionId: string, onDeleted?: () => void): () => void {
   const { t } = useTranslation();
-  const { showConfirmation } = useServices();
+  const showConfirmation = useConfirmation();
   const { sessionLibrary } = useAccountServices();
 
   return useAction(async () => {
@@ -16,7 +16,6 @@ export function useDeleteSession(sessionId: string, onDeleted?: () => void): () 
       title: t('history.delete.title'),
       message: t('history.delete.message'),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

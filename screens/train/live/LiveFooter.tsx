@@ -9,6 +9,7 @@ import { SPACING } from '../../../context/theme';
 import { hasControllableBelt } from '../../../domain/control/availability';
 import { MIN_SESSION_DURATION_S } from '../../../domain/session/limits';
 import { useAction } from '../../../hooks/useAction';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useConnection } from '../../../hooks/useConnection';
 import { useLiveSession } from '../../../hooks/useLiveSession';
 import { BeltButton } from '../controls/BeltButton';
@@ -18,7 +19,8 @@ import { StepperDock } from '../controls/StepperDock';
 /** The controls that never need scrolling. A notice appears above them, so that none moves. */
 export function LiveFooter(): ReactElement {
   const { t } = useTranslation();
-  const { haptics, showConfirmation } = useServices();
+  const { haptics } = useServices();
+  const showConfirmation = useConfirmation();
   const { recorder, workoutControls } = useAccountServices();
   const state = useLiveSession((live) => live.session.state);
   const isTooShort = useLiveSession((live) => live.session.durationS < MIN_SESSION_DURATION_S);

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { useServices } from '../../../context/ServicesContext';
 import { RADIUS, SPACING } from '../../../context/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import type { MachineKind } from '../../../domain/machine';
@@ -20,6 +19,7 @@ import {
   type DraftSegment,
 } from '../../../domain/programs/programDraft';
 import { PROGRAM_LIMITS } from '../../../domain/programs/programSchema';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinDetails } from '../joinDetails';
 import { describeSegmentTargets, getSegmentName } from './programText';
@@ -48,7 +48,7 @@ export function BlockEditor({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const { showConfirmation } = useServices();
+  const showConfirmation = useConfirmation();
   const { repeatCount } = block;
 
   function editSegment(segment: DraftSegment): void {
@@ -70,7 +70,6 @@ export function BlockEditor({
     const isConfirmed = await showConfirmation({
       title: t('programs.editor.deleteSetTitle'),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) onChange({ ...block, segments: [] });

@@ -7,8 +7,8 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { useAccountServices } from '../../../context/AccountServicesContext';
-import { useServices } from '../../../context/ServicesContext';
 import { SPACING } from '../../../context/theme';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useHasLiveSession } from '../../../hooks/useLiveSession';
 import { useLocalMutation } from '../../../hooks/useLocalQuery';
 import type { LibraryProgram } from '../../../services/programs/ProgramLibrary';
@@ -25,7 +25,7 @@ interface ProgramSheetProps {
 export function ProgramSheet({ program, onUse, onClose }: ProgramSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showConfirmation } = useServices();
+  const showConfirmation = useConfirmation();
   const { programLibrary } = useAccountServices();
   const hasLiveSession = useHasLiveSession();
   const isOwnProgram = program.templateId === undefined;
@@ -35,7 +35,6 @@ export function ProgramSheet({ program, onUse, onClose }: ProgramSheetProps): Re
       title: t('programs.deleteTitle', { name: program.name }),
       message: t('programs.deleteMessage'),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
