@@ -1,5 +1,4 @@
 import type { ExpoConfig } from 'expo/config';
-import * as z from 'zod';
 
 import de from './locales/de/translation.json';
 import en from './locales/en/translation.json';
@@ -51,7 +50,7 @@ const BLOCKED_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-const iosClientId = z.string().optional().parse(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID);
+const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
 // Google's URL scheme is the iOS client id with its parts reversed. Its plugin throws without one.
 const iosUrlScheme = iosClientId?.split('.').reverse().join('.');
 const googlePlugins: NonNullable<ExpoConfig['plugins']> = iosUrlScheme

@@ -7,7 +7,7 @@ export const APPLICATION_ID = 0x5374696c;
 /** Configures `connection` and applies the missing migrations. It closes it on failure. */
 export async function initializeDatabase(
   connection: SqlConnection,
-  migrations: readonly string[] = MIGRATIONS,
+  migrations = MIGRATIONS,
 ): Promise<Database> {
   const database = new Database(connection);
   try {

@@ -1,0 +1,10 @@
+// Expo types an undeclared environment variable as `any`.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID?: string;
+    EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?: string;
+    EXPO_PUBLIC_DEV_SERVER_PORT?: string;
+    CHROMIUM_PATH?: string;
+  }
+}
