@@ -9,6 +9,8 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   setupFiles: ['<rootDir>/test/support/mockNativeLibraries.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/configureTests.js'],
+  // The default leaves one core idle, which doubles the time on two cores.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
