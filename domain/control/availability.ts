@@ -30,7 +30,7 @@ export function canCalibrate(machine: MachineDescription): boolean {
   );
 }
 
-/** MCF bikes and some treadmills report mph as if it were km/h. */
+/** The speed field of an MCF bike or an FTMS treadmill can hold mph instead of km/h. */
 export function isDataSpeedUnitUnknown(machine: MachineDescription): boolean {
   const { protocol, isDataSpeedUnitConfirmed } = machine.device;
   const canReportMph = protocol === 'mcf' || (protocol === 'ftms' && hasBelt(machine));

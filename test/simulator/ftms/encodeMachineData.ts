@@ -100,7 +100,7 @@ export function encodeMachineData(
   for (const [flagBit, field] of LAYOUTS[kind]) {
     if (reportedFields.includes(field)) presenceBits |= 1 << flagBit;
   }
-  // Bit 0 (More Data) is inverted: its fields are present when it is 0.
+  // Unlike the other flags, More Data (bit 0) is cleared to include its fields.
   const bytes = encodeInteger(presenceBits ^ 1, kind === 'elliptical' ? 3 : 2);
   for (const [flagBit, field, encodeField] of LAYOUTS[kind]) {
     if (presenceBits & (1 << flagBit)) bytes.push(...encodeField(values[field]));
