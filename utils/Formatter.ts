@@ -61,13 +61,17 @@ function createQuantity(value: string, unit: string): Quantity {
   return { value, unit, text: unit === '' ? value : `${value} ${unit}` };
 }
 
+function formatMinutesAndSeconds(durationS: number): string {
+  const totalS = Math.round(durationS);
+  return `${Math.floor(totalS / 60)}:${String(totalS % 60).padStart(2, '0')}`;
+}
+
 /** Returns m:ss, or h:mm:ss from one hour. */
 export function formatDuration(durationS: number): string {
-  const { hours, minutes, seconds } = splitDuration(Math.round(durationS));
-  const padDigits = (value: number): string => String(value).padStart(2, '0');
-  return hours > 0
-    ? `${hours}:${padDigits(minutes)}:${padDigits(seconds)}`
-    : `${minutes}:${padDigits(seconds)}`;
+  const totalS = Math.round(durationS);
+  const hours = Math.floor(totalS / 3600);
+  const remainder = formatMinutesAndSeconds(totalS % 3600);
+  return hours > 0 ? `${hours}:${remainder.padStart(5, '0')}` : remainder;
 }
 
 /** Formats stored values, which are metric, in the user's language, units and date formats. */
@@ -99,7 +103,7 @@ export class Formatter {
     const { distanceKm, unit } = this.getPaceBasis(machineKind);
     const hasPace = speedKmh !== undefined && speedKmh >= MIN_PACE_SPEED_KMH;
     return createQuantity(
-      hasPace ? formatDuration((3600 * distanceKm) / speedKmh) : ABSENT_VALUE,
+      hasPace ? formatMinutesAndSeconds((3600 * distanceKm) / speedKmh) : ABSENT_VALUE,
       unit,
     );
   }

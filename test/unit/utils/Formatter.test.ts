@@ -18,6 +18,7 @@ test.each([
   ['metric', 'treadmill', 12, '5:00 /km'],
   ['imperial', 'treadmill', 12, '8:03 /mi'],
   ['imperial', 'rower', 15, '2:00 /500 m'],
+  ['metric', 'treadmill', 1, '60:00 /km'],
   ['metric', 'treadmill', 0.49, '-- /km'],
 ] as const)('%s pace of a %s at %d km/h is %s', async (units, machineKind, speedKmh, expected) => {
   const formatter = await createFormatter({ profile: { units } });
