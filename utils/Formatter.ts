@@ -61,17 +61,21 @@ function createQuantity(value: string, unit: string): Quantity {
   return { value, unit, text: unit === '' ? value : `${value} ${unit}` };
 }
 
+function padDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
 function formatMinutesAndSeconds(durationS: number): string {
-  const totalS = Math.round(durationS);
-  return `${Math.floor(totalS / 60)}:${String(totalS % 60).padStart(2, '0')}`;
+  const { hours, minutes, seconds } = splitDuration(Math.round(durationS));
+  return `${hours * 60 + minutes}:${padDigits(seconds)}`;
 }
 
 /** Returns m:ss, or h:mm:ss from one hour. */
 export function formatDuration(durationS: number): string {
-  const totalS = Math.round(durationS);
-  const hours = Math.floor(totalS / 3600);
-  const remainder = formatMinutesAndSeconds(totalS % 3600);
-  return hours > 0 ? `${hours}:${remainder.padStart(5, '0')}` : remainder;
+  const { hours, minutes, seconds } = splitDuration(Math.round(durationS));
+  return hours > 0
+    ? `${hours}:${padDigits(minutes)}:${padDigits(seconds)}`
+    : formatMinutesAndSeconds(durationS);
 }
 
 /** Formats stored values, which are metric, in the user's language, units and date formats. */
