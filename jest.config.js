@@ -11,6 +11,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/configureTests.js'],
   // The default leaves one core idle, which doubles the time on two cores.
   maxWorkers: '100%',
+  // A worker that has grown over many suites exits too slowly, and Jest then kills it with a warning.
+  workerIdleMemoryLimit: '400MB',
   testTimeout: 120_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
