@@ -10,6 +10,7 @@ import { useServices } from '../../context/ServicesContext';
 import { isPermissionMissing, listEnabledTypes } from '../../domain/health/access';
 import { useAction } from '../../hooks/useAction';
 import { usePreferences } from '../../hooks/usePreferences';
+import { HealthSyncFailureBanner } from './HealthSyncFailureBanner';
 
 /** Says whether Health Connect works, and offers the next step when it does not. */
 export function HealthConnectStatus(): ReactElement {
@@ -20,17 +21,9 @@ export function HealthConnectStatus(): ReactElement {
   const enabledTypes = listEnabledTypes(usePreferences().disabledHealthDataTypes);
   const installation = useAction(() => healthStore.openInstallPage());
   const permissionRequest = useAction(() => healthSync.requestPermissions());
-  const retry = useAction(() => healthSync.syncAll());
 
   if (hasSyncFailed) {
-    return (
-      <Banner
-        tone="danger"
-        title={t('health.failedTitle')}
-        message={t('health.failedMessage')}
-        action={{ label: t('common.retry'), isLoading: retry.isPending, onPress: retry.mutate }}
-      />
-    );
+    return <HealthSyncFailureBanner />;
   }
   if (!access) return <LoadingIndicator />;
 

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { useAccountServices } from '../../../context/AccountServicesContext';
 import { getSyncStatus } from '../../../domain/health/syncStatus';
 import type { Session } from '../../../domain/session/types';
-import { useAction } from '../../../hooks/useAction';
 import { useHealthAccess } from '../../../hooks/useHealthAccess';
 import { usePreferences } from '../../../hooks/usePreferences';
+import { HealthSyncFailureBanner } from '../../settings/HealthSyncFailureBanner';
 
 const STATUS_ICONS = {
   synced: 'checkmark-circle',
@@ -22,10 +21,8 @@ const STATUS_ICONS = {
 export function HealthSyncStatus({ session }: { session: Session }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { healthSync } = useAccountServices();
   const access = useHealthAccess();
   const { disabledHealthDataTypes } = usePreferences();
-  const retry = useAction(() => healthSync.syncAll());
   if (session.source === 'imported') return null;
 
   const status = getSyncStatus(session.hcSyncState, access, disabledHealthDataTypes);
@@ -60,14 +57,7 @@ export function HealthSyncStatus({ session }: { session: Session }): ReactElemen
         />
       );
     case 'failed':
-      return (
-        <Banner
-          tone="danger"
-          title={t('health.failedTitle')}
-          message={t('health.failedMessage')}
-          action={{ label: t('common.retry'), isLoading: retry.isPending, onPress: retry.mutate }}
-        />
-      );
+      return <HealthSyncFailureBanner />;
     default:
       return (
         <ListRow
