@@ -6,7 +6,7 @@ import { correctSample } from '../../domain/session/corrections';
 import { SAMPLE_INTERVAL_MS } from '../../domain/session/limits';
 import { getEndReason, getSession, type RecordingState } from '../../domain/session/recordingState';
 import type { EndReason, Sample, SampleCorrection, Session } from '../../domain/session/types';
-import type { CancelTimer } from '../../utils/clock';
+import { Timer } from '../../utils/Timer';
 import type { AccountContext } from '../AccountContext';
 import { buildLiveSession, listReportedMetrics } from './buildLiveSession';
 import { getPauseEvent } from './getPauseEvent';
@@ -35,12 +35,12 @@ interface Batch {
 /** Runs the state machine of one session on the clock, and stores and reports its output. */
 export class Recording {
   private readonly writer: SessionWriter;
+  private readonly tickTimer: Timer;
   private state: RecordingState;
   private live: LiveSession;
   private recentSamples: readonly Sample[];
   private isStorageFailing = false;
   private currentBatch?: Batch;
-  private cancelTick?: CancelTimer;
 
   constructor(
     initialState: RecordingState,
@@ -55,6 +55,7 @@ export class Recording {
       { recentSamples: this.recentSamples, isStorageFailing: false },
       { reportedMetrics: listReportedMetrics(storedSamples) },
     );
+    this.tickTimer = new Timer(clock);
     this.writer = new SessionWriter({
       clock,
       database,
@@ -98,7 +99,7 @@ export class Recording {
   }
 
   dispose(): Promise<void> {
-    this.cancelTick?.();
+    this.tickTimer.clearTimeout();
     return this.writer.dispose();
   }
 
@@ -149,9 +150,9 @@ export class Recording {
   }
 
   private scheduleTick(): void {
-    this.cancelTick?.();
+    this.tickTimer.clearTimeout();
     if (getEndReason(this.state) !== undefined) return;
-    this.cancelTick = this.options.clock.setTimeout(
+    this.tickTimer.setTimeout(
       () => this.dispatchEvent({ type: 'tick' }),
       getTickDelayMs(this.state),
     );
